@@ -1,0 +1,13 @@
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+/* A phone draws no focus ring inside a text field and no permanent scroll bar. */
+input:focus,
+textarea:focus {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+
+import { SettingChoice } from './SettingChoice';
+
+export function ControlPanel({ height }: { height: number }): ReactElement {
+  return (
+    <Card className="w-96 shrink" style={{ maxHeight: height }}>
+      <ScrollView contentContainerClassName="gap-4 p-5">
+        <Text variant="title">Preview controls</Text>
+        <SettingChoice
+          label="Network"
+          settingKey="isOnline"
+          options={{ Online: true, 'Airplane mode': false }}
+        />
+        <SettingChoice label="Text size" settingKey="textScale" options={{ '1×': 1, '1.3×': 1.3 }} />
+      </ScrollView>
+    </Card>
+  );
+}

@@ -1,0 +1,29 @@
+import { create } from 'zustand';
+
+/** The simulated state of the phone. Stand-ins read it; the control panel and Playwright write it. */
+export interface PreviewSettings {
+  apiUrl: string;
+  isOnline: boolean;
+  textScale: number;
+}
+
+declare global {
+  interface Window {
+    /** Set before the page loads, to override the defaults. */
+    initialPreviewSettings?: Partial<PreviewSettings>;
+    setPreviewSettings: (settings: Partial<PreviewSettings>) => void;
+  }
+}
+
+const DEFAULT_SETTINGS: PreviewSettings = {
+  apiUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:5100',
+  isOnline: true,
+  textScale: 1,
+};
+
+export const usePreviewSettings = create<PreviewSettings>(() => ({
+  ...DEFAULT_SETTINGS,
+  ...window.initialPreviewSettings,
+}));
+
+window.setPreviewSettings = usePreviewSettings.setState;

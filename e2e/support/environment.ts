@@ -1,0 +1,6 @@
+export const PREVIEW_PORT = 8181;
+export const API_PORT = 5181;
+
+/** With E2E_PREVIEW_URL and E2E_API_URL, Playwright uses running servers instead of starting its own. */
+export const PREVIEW_URL = process.env.E2E_PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`;
+export const API_URL = process.env.E2E_API_URL ?? `http://localhost:${API_PORT}`;

@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+
+import './global.css';
+import { DeviceApp } from './src/DeviceApp';
+
+registerRootComponent(DeviceApp);

@@ -1,0 +1,50 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Mood } from './illustrations/Mascot';
+import { VillageSquare } from './illustrations/VillageSquare';
+import { useBottomPaddingPt } from './Screen';
+import { Text } from './Text';
+
+const ILLUSTRATION_HEIGHT_RATIO = 0.4;
+
+interface IllustratedScreenProps extends PropsWithChildren {
+  title: string;
+  message: string;
+  mood: Mood;
+  /** A control drawn over the top left corner, such as BackButton. */
+  leading?: ReactNode;
+}
+
+/** A full-screen state under the village square. `children` are its actions. */
+export function IllustratedScreen({
+  title,
+  message,
+  mood,
+  leading,
+  children,
+}: IllustratedScreenProps): ReactElement {
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const bottomPaddingPt = useBottomPaddingPt();
+  return (
+    <View className="flex-1 bg-background">
+      <ScrollView bounces={false} contentContainerStyle={{ paddingBottom: bottomPaddingPt }}>
+        <VillageSquare mood={mood} height={frame.height * ILLUSTRATION_HEIGHT_RATIO} />
+        <View className="gap-2.5 px-6 pt-6">
+          <Text variant="display" role="heading" className="text-center">
+            {title}
+          </Text>
+          <Text variant="large" color="textMuted" className="text-center">
+            {message}
+          </Text>
+          <View className="mt-3 gap-2.5">{children}</View>
+        </View>
+      </ScrollView>
+      <View className="absolute left-4" style={{ top: insets.top + 8 }}>
+        {leading}
+      </View>
+    </View>
+  );
+}

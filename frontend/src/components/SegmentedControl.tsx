@@ -1,0 +1,63 @@
+import clsx from 'clsx';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}
+
+interface SegmentedControlProps<Value> {
+  accessibilityLabel: string;
+  options: readonly SegmentOption<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  /** Shows only the icons; the labels remain for screen readers. */
+  isIconOnly?: boolean;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+  isIconOnly = false,
+}: SegmentedControlProps<Value>): ReactElement {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={accessibilityLabel}
+      className="flex-row rounded-control bg-surface-muted p-[3px]"
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'text' : 'textMuted';
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            className={clsx(
+              'min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-[13px] active:opacity-60',
+              !isIconOnly && 'shrink grow px-1.5',
+              isSelected && 'bg-primary',
+            )}
+          >
+            {option.icon && <Icon name={option.icon} color={color} />}
+            {!isIconOnly && (
+              <Text variant="bodyStrong" color={color} className="shrink text-center">
+                {option.label}
+              </Text>
+            )}
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,109 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, GUTTER_PT } from '@/constants/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface SheetProps extends PropsWithChildren {
+  isOpen: boolean;
+  title: string;
+  /** Called when the user dismisses the sheet; it must set `isOpen` to false. */
+  onClose: () => void;
+}
+
+/** A modal bottom sheet, as tall as its content. `children` mount each time that it opens. */
+export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
+  return isOpen ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => modalRef.current?.present(), []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  // onDismiss also fires after an unmount, when `onClose` could close the sheet that replaced this one.
+  function handleDismiss(): void {
+    if (modalRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      topInset={insets.top + 8}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          className="gap-4 px-4"
+          style={{ paddingBottom: Math.max(insets.bottom, GUTTER_PT) }}
+        >
+          <View className="flex-row items-center gap-3">
+            <Text variant="title" role="heading" className="flex-1">
+              {title}
+            </Text>
+            <IconButton icon="x" accessibilityLabel={t('common.close')} onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop({ style, ...props }: BottomSheetBackdropProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.dismissSheet')}
+      accessibilityHint={null}
+      style={[style, { backgroundColor: colors.cameraBackground }]}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View pointerEvents="none" style={style} className="rounded-t-sheet bg-background" />;
+}
+
+function Handle(): ReactElement {
+  return (
+    <View className="items-center pb-1.5 pt-2.5">
+      <View className="h-[5px] w-10 rounded-full bg-border" />
+    </View>
+  );
+}

@@ -1,0 +1,19 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { renderWithProviders } from '@test/renderWithProviders';
+
+import { TextField } from './TextField';
+
+it('replaces the hint with the error', () => {
+  renderWithProviders(<TextField label="Name" hint="As on your licence" error="Too short" />);
+
+  expect(screen.getByText('Too short')).toBeOnTheScreen();
+  expect(screen.queryByText('As on your licence')).toBeNull();
+});
+
+it('reveals a password on request', async () => {
+  renderWithProviders(<TextField label="Password" isPassword />);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Show password' }));
+
+  expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+});

@@ -1,0 +1,31 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  back: 'Retour',
+  close: 'Fermer',
+  dismissSheet: 'Revenir à l’écran',
+  cancel: 'Annuler',
+  done: 'Terminé',
+  save: 'Enregistrer',
+  delete: 'Supprimer',
+  undo: 'Annuler',
+  retry: 'Réessayer',
+  loading: 'Chargement',
+  openSettings: 'Ouvrir les réglages',
+  showPassword: 'Afficher le mot de passe',
+  hidePassword: 'Masquer le mot de passe',
+  decrease: 'Diminuer : {{label}}',
+  increase: 'Augmenter : {{label}}',
+  level: 'Niveau',
+  role: 'Rôle',
+  levels: { beginner: 'Débutant', intermediate: 'Intermédiaire', confirmed: 'Confirmé', expert: 'Expert' },
+  roles: { pointer: 'Pointeur', shooter: 'Tireur', both: 'Milieu' },
+  shortRoles: { pointer: 'Pointeur', shooter: 'Tireur', both: 'Milieu' },
+  tabs: {
+    Measure: 'Mesurer',
+    Games: 'Parties',
+    Organize: 'Organiser',
+    Courts: 'Terrains',
+    Profile: 'Profil',
+  },
+};

@@ -1,0 +1,3 @@
+import type { courts as english } from '../en/courts';
+
+export const courts: typeof english = {};

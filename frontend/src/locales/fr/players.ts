@@ -1,0 +1,3 @@
+import type { players as english } from '../en/players';
+
+export const players: typeof english = {};

@@ -1,0 +1,23 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import type { StaticParamList } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { Tabs } from './Tabs';
+
+export const RootStack = createNativeStackNavigator({
+  // Sheets render here, inside the navigator, so that their content can call useNavigation.
+  layout: ({ children }) => <BottomSheetModalProvider>{children}</BottomSheetModalProvider>,
+  screenOptions: { headerShown: false },
+  screens: {
+    Tabs: { screen: Tabs, linking: { path: '' } },
+  },
+});
+
+export type RootStackParamList = StaticParamList<typeof RootStack>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging needs an interface
+    interface RootParamList extends RootStackParamList {}
+  }
+}
