@@ -1,0 +1,49 @@
+import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import { projectToScreen, type Camera } from './camera';
+import type { Point, Size } from './types';
+
+const CameraContext = createContext<{ camera: SharedValue<Camera>; viewport: Size } | null>(null);
+
+export const CameraProvider = CameraContext.Provider;
+
+interface MapAnchorProps extends Size {
+  /** In world units. */
+  position: Point;
+  /** From `position` to the centre of the children, in screen points. */
+  offsetX?: number;
+  offsetY?: number;
+  /** The zoom at which the children have their own size. Without it they never scale. */
+  nativeZoom?: number;
+}
+
+/** Keeps its children at a world position, through a transform computed on the UI thread. */
+export function MapAnchor({
+  position: { x, y },
+  width,
+  height,
+  offsetX = 0,
+  offsetY = 0,
+  nativeZoom,
+  children,
+}: PropsWithChildren<MapAnchorProps>): ReactElement {
+  const context = use(CameraContext);
+  if (!context) throw new Error('MapAnchor was rendered outside CameraProvider');
+  const { camera, viewport } = context;
+
+  const animatedStyle = useAnimatedStyle(() => {
+    const currentCamera = camera.get();
+    const screenPoint = projectToScreen({ x, y }, currentCamera, viewport);
+    return {
+      transform: [
+        { translateX: screenPoint.x },
+        { translateY: screenPoint.y },
+        { scale: nativeZoom === undefined ? 1 : 2 ** (currentCamera.zoom - nativeZoom) },
+      ],
+    };
+  });
+  const frame = { left: offsetX - width / 2, top: offsetY - height / 2, width, height };
+
+  return <Animated.View style={[{ position: 'absolute' }, frame, animatedStyle]}>{children}</Animated.View>;
+}

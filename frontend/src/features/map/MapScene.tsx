@@ -1,0 +1,191 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { Banner } from '@/components/Banner';
+import { Text } from '@/components/Text';
+
+import { containsPoint, createBounds, expandBounds } from './bounds';
+import { computeRenderBounds, fitCameraToPoints, zoomCamera } from './camera';
+import { ClusterChooser } from './ClusterChooser';
+import { computeMarkerFootprint, computePinFootprint, MARKER_PADDING_PT } from './footprints';
+import { CameraProvider } from './MapAnchor';
+import { MapControls } from './MapControls';
+import { MarkerView } from './MarkerView';
+import { PinView } from './PinView';
+import { computeScale, convertKmToWorldUnits, projectCoordinates } from './projection';
+import { TileGrid } from './TileGrid';
+import { TownLabels } from './TownLabels';
+import type { MapViewProps, Point, Size } from './types';
+import { useCameraFraming } from './useCameraFraming';
+import { useClusterLayer } from './useClusterLayer';
+import { useMapGestures } from './useMapGestures';
+import { USER_DOT_SIZE_PT, UserDot } from './UserDot';
+import { useTiles } from './useTiles';
+
+const NO_ITEMS = [] as const;
+
+export function MapScene({
+  center,
+  radiusKm,
+  userPosition,
+  pins = NO_ITEMS,
+  selectedPinId,
+  onSelectPin,
+  markers = NO_ITEMS,
+  selectedMarkerId,
+  onSelectMarker,
+  onClearSelection,
+  bottomInset = 0,
+  viewport,
+}: MapViewProps & { viewport: Size }): ReactElement {
+  const { t } = useTranslation();
+  const selection =
+    pins.find((pin) => pin.id === selectedPinId) ?? markers.find((marker) => marker.id === selectedMarkerId);
+  const { camera, layoutCamera, moveCamera, recenterCamera } = useCameraFraming({
+    center,
+    radiusKm,
+    selection,
+    viewport,
+    bottomInset,
+  });
+  const { zoom } = layoutCamera;
+  const cameraContext = useMemo(() => ({ camera, viewport }), [camera, viewport]);
+  const bounds = useMemo(() => computeRenderBounds(layoutCamera, viewport), [layoutCamera, viewport]);
+  const { tiles, error, retryLoad } = useTiles(bounds, zoom);
+
+  function zoomToPoints(points: Point[]): void {
+    moveCamera(fitCameraToPoints(points, camera.get().zoom + 1, viewport, bottomInset));
+  }
+
+  function zoomByButton(zoomDelta: number): void {
+    const focus = { x: viewport.width / 2, y: (viewport.height - bottomInset) / 2 };
+    moveCamera(zoomCamera(camera.get(), zoomDelta, focus, viewport));
+  }
+
+  const pinLayer = useClusterLayer({
+    items: pins,
+    zoom,
+    computeFootprint: computePinFootprint,
+    selectedId: selectedPinId,
+    onSelect: onSelectPin,
+    onZoomToPoints: zoomToPoints,
+  });
+  const markerLayer = useClusterLayer({
+    items: markers,
+    zoom,
+    computeFootprint: computeMarkerFootprint,
+    selectedId: selectedMarkerId,
+    onSelect: onSelectMarker,
+    onZoomToPoints: zoomToPoints,
+  });
+
+  function closeChoosers(): void {
+    pinLayer.closeChooser();
+    markerLayer.closeChooser();
+  }
+
+  const { dragGesture, tapGesture } = useMapGestures(camera, viewport, () => {
+    closeChoosers();
+    onClearSelection?.();
+  });
+
+  const { lat, lng } = center;
+  const searchCircle = useMemo(
+    () =>
+      radiusKm === undefined
+        ? undefined
+        : { ...projectCoordinates({ lat, lng }), radius: convertKmToWorldUnits(radiusKm, lat) },
+    [lat, lng, radiusKm],
+  );
+  const userPoint = useMemo(() => userPosition && projectCoordinates(userPosition), [userPosition]);
+  const labelObstacles = useMemo(() => {
+    const scale = computeScale(zoom);
+    return [
+      ...pinLayer.clusters.map((cluster) => cluster.bounds),
+      ...markerLayer.clusters.map((cluster) => expandBounds(cluster.bounds, -MARKER_PADDING_PT)),
+      ...(userPoint
+        ? [
+            createBounds(
+              { x: userPoint.x * scale, y: userPoint.y * scale },
+              USER_DOT_SIZE_PT,
+              USER_DOT_SIZE_PT,
+            ),
+          ]
+        : []),
+    ];
+  }, [pinLayer.clusters, markerLayer.clusters, userPoint, zoom]);
+
+  return (
+    <CameraProvider value={cameraContext}>
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false} className="flex-1">
+          <GestureDetector gesture={tapGesture}>
+            <View collapsable={false} aria-hidden className="flex-1">
+              <TileGrid tiles={tiles} searchCircle={searchCircle} />
+              <TownLabels tiles={tiles} bounds={bounds} zoom={zoom} obstacles={labelObstacles} />
+            </View>
+          </GestureDetector>
+          {userPoint && containsPoint(bounds, userPoint) && <UserDot position={userPoint} />}
+          {markerLayer.clusters
+            .filter((cluster) => containsPoint(bounds, cluster.position))
+            .map((cluster) => (
+              <MarkerView
+                key={cluster.seed.id}
+                cluster={cluster}
+                isSelected={cluster.seed.id === selectedMarkerId}
+                onPress={() => {
+                  closeChoosers();
+                  markerLayer.pressCluster(cluster);
+                }}
+              />
+            ))}
+          {pinLayer.clusters
+            .filter((cluster) => containsPoint(bounds, cluster.position))
+            .map((cluster) => (
+              <PinView
+                key={cluster.seed.id}
+                cluster={cluster}
+                isSelected={cluster.seed.id === selectedPinId}
+                onPress={() => {
+                  closeChoosers();
+                  pinLayer.pressCluster(cluster);
+                }}
+              />
+            ))}
+        </View>
+      </GestureDetector>
+      <Text
+        color="textMuted"
+        allowFontScaling={false}
+        className="pointer-events-none absolute right-4"
+        style={{ bottom: bottomInset + 3, fontSize: 10, lineHeight: 14 }}
+      >
+        {t('map.credit')}
+      </Text>
+      <MapControls zoom={zoom} onZoom={zoomByButton} onRecenter={recenterCamera} />
+      <View pointerEvents="box-none" className="absolute left-3 right-16 top-2 gap-2">
+        {pinLayer.chooserItems.length > 1 && (
+          <ClusterChooser
+            items={pinLayer.chooserItems}
+            selectedId={selectedPinId}
+            onSelect={onSelectPin}
+            onClose={closeChoosers}
+          />
+        )}
+        {markerLayer.chooserItems.length > 1 && (
+          <ClusterChooser
+            items={markerLayer.chooserItems}
+            selectedId={selectedMarkerId}
+            onSelect={onSelectMarker}
+            onClose={closeChoosers}
+          />
+        )}
+        {error && (
+          <Banner message={t('map.loadError')} action={{ label: t('common.retry'), onPress: retryLoad }} />
+        )}
+      </View>
+    </CameraProvider>
+  );
+}

@@ -1,0 +1,76 @@
+import clsx from 'clsx';
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { mapColors } from '@/constants/theme';
+
+import { createBounds } from './bounds';
+import { CameraProvider } from './MapAnchor';
+import { computeScale, projectCoordinates } from './projection';
+import { TileGrid } from './TileGrid';
+import { TownLabels } from './TownLabels';
+import type { Coordinates, Size } from './types';
+import { useTiles } from './useTiles';
+import { useViewportSize } from './useViewportSize';
+
+const ZOOM = 10;
+const PIN_SIZE_PT = 22;
+/** Towns closer than this to an edge are not labelled, since their name would be cropped. */
+const LABEL_MARGINS_PT = { horizontal: 60, vertical: 24 };
+
+function MiniMapScene({ lat, lng, viewport }: Coordinates & { viewport: Size }): ReactElement {
+  const layout = useMemo(() => {
+    const { x, y } = projectCoordinates({ lat, lng });
+    const scale = computeScale(ZOOM);
+    const { width, height } = viewport;
+    return {
+      center: { x, y, zoom: ZOOM },
+      tileBounds: createBounds({ x, y }, width / scale, height / scale),
+      labelBounds: createBounds(
+        { x, y },
+        (width - 2 * LABEL_MARGINS_PT.horizontal) / scale,
+        (height - 2 * LABEL_MARGINS_PT.vertical) / scale,
+      ),
+      obstacles: [createBounds({ x: x * scale, y: y * scale }, PIN_SIZE_PT, PIN_SIZE_PT)],
+    };
+  }, [lat, lng, viewport]);
+  const camera = useSharedValue(layout.center);
+  const { tiles } = useTiles(layout.tileBounds, ZOOM);
+
+  return (
+    <CameraProvider value={{ camera, viewport }}>
+      <TileGrid tiles={tiles} />
+      <TownLabels tiles={tiles} bounds={layout.labelBounds} zoom={ZOOM} obstacles={layout.obstacles} />
+    </CameraProvider>
+  );
+}
+
+interface MiniMapProps {
+  position: Coordinates;
+  /** Sets the size and the corner radius. */
+  className?: string;
+}
+
+/** A decorative, static thumbnail with one pin. The text beside it names the position. */
+export function MiniMap({
+  position: { lat, lng },
+  className = 'size-20 rounded-control',
+}: MiniMapProps): ReactElement {
+  const [viewport, handleLayout] = useViewportSize();
+  return (
+    <View
+      testID="mini-map"
+      aria-hidden
+      onLayout={handleLayout}
+      className={clsx('pointer-events-none items-center justify-center overflow-hidden', className)}
+      style={{ backgroundColor: mapColors.land }}
+    >
+      {viewport && <MiniMapScene key={`${lat},${lng}`} lat={lat} lng={lng} viewport={viewport} />}
+      <View
+        className="rounded-full border-2 border-text bg-primary"
+        style={{ width: PIN_SIZE_PT, height: PIN_SIZE_PT }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { fitCameraToRadius, revealPoint } from './camera';
+import { computeDistanceKm } from './distance';
+import { projectCoordinates } from './projection';
+import type { Coordinates, Size } from './types';
+import { useCamera, type CameraControls } from './useCamera';
+
+const DEFAULT_RADIUS_KM = 8;
+/** A smaller change of `center`, such as GPS drift, leaves the camera where the user put it. */
+const MIN_RECENTER_DISTANCE_KM = 0.5;
+/** Keeps the whole bubble of a selected pin on screen. */
+const SELECTION_MARGINS_PT = { horizontal: 56, top: 64, bottom: 24 };
+
+interface FramingOptions {
+  center: Coordinates;
+  radiusKm: number | undefined;
+  selection: Coordinates | undefined;
+  viewport: Size;
+  bottomInset: number;
+}
+
+/** A camera that frames the search area, follows its changes, and keeps the selection visible. */
+export function useCameraFraming({
+  center,
+  radiusKm = DEFAULT_RADIUS_KM,
+  selection,
+  viewport,
+  bottomInset,
+}: FramingOptions): CameraControls & { recenterCamera: () => void } {
+  const homeCamera = fitCameraToRadius(center, radiusKm, viewport, bottomInset);
+  const controls = useCamera(homeCamera);
+  const framedArea = useRef({ center, radiusKm });
+
+  const frameArea = useEffectEvent(() => {
+    const hasAreaChanged =
+      radiusKm !== framedArea.current.radiusKm ||
+      computeDistanceKm(center, framedArea.current.center) >= MIN_RECENTER_DISTANCE_KM;
+    if (!hasAreaChanged) return;
+    framedArea.current = { center, radiusKm };
+    controls.moveCamera(homeCamera);
+  });
+
+  const revealSelection = useEffectEvent(() => {
+    if (!selection) return;
+    const { horizontal, top, bottom } = SELECTION_MARGINS_PT;
+    const area = {
+      left: horizontal,
+      top,
+      right: viewport.width - horizontal,
+      bottom: viewport.height - bottomInset - bottom,
+    };
+    const current = controls.camera.get();
+    const target = revealPoint(current, projectCoordinates(selection), area, viewport);
+    if (target.x !== current.x || target.y !== current.y) controls.moveCamera(target);
+  });
+
+  // When both change in one render, the later effect wins: the new area is framed.
+  useEffect(() => revealSelection(), [selection?.lat, selection?.lng, bottomInset]);
+  useEffect(() => frameArea(), [center.lat, center.lng, radiusKm]);
+
+  return { ...controls, recenterCamera: () => controls.moveCamera(homeCamera) };
+}
