@@ -2,6 +2,9 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { MatchScreen } from '@/features/matches/MatchScreen';
+import { TeamsScreen } from '@/features/teams/TeamsScreen';
+
 import { Tabs } from './Tabs';
 
 export const RootStack = createNativeStackNavigator({
@@ -10,6 +13,8 @@ export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Tabs: { screen: Tabs, linking: { path: '' } },
+    Teams: { screen: TeamsScreen, linking: { path: 'games/:gameId/teams' } },
+    Match: { screen: MatchScreen, linking: { path: 'games/:gameId/matches/:matchId' } },
   },
 });
 
