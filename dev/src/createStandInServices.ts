@@ -1,13 +1,17 @@
 import type { Services } from '@/services/Services';
 
 import { usePreviewSettings } from './previewSettings';
+import { standInFiles } from './standIns/standInFiles';
 import { standInMapTiles } from './standIns/standInMapTiles';
 import { standInNetwork } from './standIns/standInNetwork';
+import { standInShare } from './standIns/standInShare';
 
 export function createStandInServices(): Services {
   return {
     apiUrl: usePreviewSettings.getState().apiUrl,
     network: standInNetwork,
     mapTiles: standInMapTiles,
+    files: standInFiles,
+    share: standInShare,
   };
 }

@@ -5,6 +5,7 @@ export interface PreviewSettings {
   apiUrl: string;
   isOnline: boolean;
   textScale: number;
+  isDiskFull: boolean;
 }
 
 declare global {
@@ -19,6 +20,7 @@ const DEFAULT_SETTINGS: PreviewSettings = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:5100',
   isOnline: true,
   textScale: 1,
+  isDiskFull: false,
 };
 
 export const usePreviewSettings = create<PreviewSettings>(() => ({

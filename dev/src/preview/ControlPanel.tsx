@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 
+import { LastShare } from './LastShare';
 import { SettingChoice } from './SettingChoice';
 
 export function ControlPanel({ height }: { height: number }): ReactElement {
@@ -17,6 +18,8 @@ export function ControlPanel({ height }: { height: number }): ReactElement {
           options={{ Online: true, 'Airplane mode': false }}
         />
         <SettingChoice label="Text size" settingKey="textScale" options={{ '1×': 1, '1.3×': 1.3 }} />
+        <SettingChoice label="Storage" settingKey="isDiskFull" options={{ Free: false, Full: true }} />
+        <LastShare />
       </ScrollView>
     </Card>
   );

@@ -3,6 +3,8 @@ import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { MatchScreen } from '@/features/matches/MatchScreen';
+import { ResultScreen } from '@/features/measure/result/ResultScreen';
+import { SavedScreen } from '@/features/measure/saved/SavedScreen';
 import { TeamsScreen } from '@/features/teams/TeamsScreen';
 
 import { Tabs } from './Tabs';
@@ -13,6 +15,8 @@ export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Tabs: { screen: Tabs, linking: { path: '' } },
+    MeasureResult: ResultScreen,
+    SavedMeasurements: { screen: SavedScreen, linking: { path: 'measurements' } },
     Teams: { screen: TeamsScreen, linking: { path: 'games/:gameId/teams' } },
     Match: { screen: MatchScreen, linking: { path: 'games/:gameId/matches/:matchId' } },
   },

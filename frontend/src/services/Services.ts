@@ -1,5 +1,7 @@
+import type { Files } from './files/Files';
 import type { MapTiles } from './mapTiles/MapTiles';
 import type { Network } from './network/Network';
+import type { Share } from './share/Share';
 
 /** Everything that the app takes from its environment. The entry point supplies the implementations. */
 export interface Services {
@@ -7,4 +9,6 @@ export interface Services {
   apiUrl: string;
   network: Network;
   mapTiles: MapTiles;
+  files: Files;
+  share: Share;
 }

@@ -1,9 +1,11 @@
 import Constants from 'expo-constants';
 import { z } from 'zod';
 
+import { deviceFiles } from './files/deviceFiles';
 import { deviceMapTiles } from './mapTiles/deviceMapTiles';
 import { deviceNetwork } from './network/deviceNetwork';
 import type { Services } from './Services';
+import { deviceShare } from './share/deviceShare';
 
 const appConfigSchema = z.object({ apiUrl: z.url() });
 
@@ -12,5 +14,7 @@ export function createDeviceServices(): Services {
     apiUrl: appConfigSchema.parse(Constants.expoConfig?.extra).apiUrl,
     network: deviceNetwork,
     mapTiles: deviceMapTiles,
+    files: deviceFiles,
+    share: deviceShare,
   };
 }
