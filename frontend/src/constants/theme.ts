@@ -56,11 +56,13 @@ export const illustrationColors = {
 } as const;
 
 export const mapColors = {
-  land: '#F7EFD9',
-  grass: '#E8EECB',
-  forest: '#D6E7BC',
-  urban: '#F1E6CB',
-  builtUp: '#EADBB9',
+  land: '#F9F2DD',
+  meadow: '#F0F1D3',
+  grass: '#E5EEC7',
+  woodland: '#D9EABB',
+  forest: '#CBE3AE',
+  suburb: '#F4E7C9',
+  city: '#F0DDB9',
   water: '#BDDFF3',
   waterEdge: '#9FCDEA',
   river: '#9FCDEA',
@@ -69,6 +71,7 @@ export const mapColors = {
   highwayCasing: '#D6C08C',
   railway: '#CDBD99',
   border: '#B9A0B4',
+  searchOutline: '#5C93D6',
 } as const;
 
 export const fonts = {

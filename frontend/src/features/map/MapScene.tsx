@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Banner } from '@/components/Banner';
-import { Text } from '@/components/Text';
 
 import { containsPoint, createBounds, expandBounds } from './bounds';
 import { computeRenderBounds, fitCameraToPoints, zoomCamera } from './camera';
@@ -12,6 +11,7 @@ import { ClusterChooser } from './ClusterChooser';
 import { computeMarkerFootprint, computePinFootprint, MARKER_PADDING_PT } from './footprints';
 import { CameraProvider } from './MapAnchor';
 import { MapControls } from './MapControls';
+import { MapCredit } from './MapCredit';
 import { MarkerView } from './MarkerView';
 import { PinView } from './PinView';
 import { computeScale, convertKmToWorldUnits, projectCoordinates } from './projection';
@@ -156,14 +156,7 @@ export function MapScene({
             ))}
         </View>
       </GestureDetector>
-      <Text
-        color="textMuted"
-        allowFontScaling={false}
-        className="pointer-events-none absolute right-4"
-        style={{ bottom: bottomInset + 3, fontSize: 10, lineHeight: 14 }}
-      >
-        {t('map.credit')}
-      </Text>
+      <MapCredit bottomInset={bottomInset} />
       <MapControls zoom={zoom} onZoom={zoomByButton} onRecenter={recenterCamera} />
       <View pointerEvents="box-none" className="absolute left-3 right-16 top-2 gap-2">
         {pinLayer.chooserItems.length > 1 && (

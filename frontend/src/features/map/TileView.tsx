@@ -1,5 +1,5 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
 import { colors, mapColors } from '@/constants/theme';
 
@@ -13,9 +13,22 @@ import type { Point } from './types';
 const OVERLAP_PT = 1;
 const VIEW_SIZE_PT = TILE_SIZE_PT + 2 * OVERLAP_PT;
 const VIEW_BOX = [-OVERLAP_PT, -OVERLAP_PT, VIEW_SIZE_PT, VIEW_SIZE_PT].map(convertToPathUnits).join(' ');
-/** A square around the tile. Under the even-odd rule it turns the rings of the land into water. */
-const WATER_FRAME = 'M-99 -99H2199V2199H-99Z';
-const AREA_LAYERS = ['grass', 'forest', 'urban', 'builtUp'] as const;
+/** A square around the tile. Under the even-odd rule it inverts the rings that follow it. */
+const TILE_FRAME = 'M-99 -99H2199V2199H-99Z';
+/** Composites the tile as one layer, so that its edge is antialiased once and not once per path. */
+const LAYER_STYLE = { backfaceVisibility: 'hidden' } as const;
+const AREA_LAYERS = ['meadow', 'grass', 'woodland', 'forest', 'suburb', 'city'] as const;
+/** Factor of the line widths, by zoom level. */
+const WIDTH_SCALES: Record<number, number> = {
+  8: 0.42,
+  9: 0.72,
+  10: 0.85,
+  11: 1,
+  12: 1.25,
+  13: 1.55,
+  14: 1.9,
+};
+const OVERVIEW_WIDTH_SCALE = 0.35;
 
 /** In world units. */
 export interface SearchCircle extends Point {
@@ -55,12 +68,11 @@ function TileLayers({ address, source }: { address: TileAddress; source: SourceT
   const buildLines = (name: LayerName): string =>
     buildPathData(source.layers.get(name) ?? [], false, tileWindow);
   const [roads, highways, shoreline] = [buildLines('road'), buildLines('highway'), buildRings('shoreline')];
-  /** Line widths are given for zoom 11, the zoom of a 10 km radius. */
-  const widthScale = Math.max(0.4, 1.28 ** (address.zoom - 11));
+  const widthScale = WIDTH_SCALES[address.zoom] ?? OVERVIEW_WIDTH_SCALE;
 
   return (
     <G fillRule="evenodd">
-      <Path d={WATER_FRAME} fill={mapColors.land} />
+      <Path d={TILE_FRAME} fill={mapColors.land} />
       {AREA_LAYERS.map((name) => (
         <Path key={name} d={buildRings(name)} fill={mapColors[name]} />
       ))}
@@ -76,9 +88,25 @@ function TileLayers({ address, source }: { address: TileAddress; source: SourceT
       <Stroke data={highways} color={mapColors.highwayCasing} widthPt={4.2 * widthScale + 1.6} />
       <Stroke data={roads} color={mapColors.road} widthPt={3 * widthScale} />
       <Stroke data={highways} color={mapColors.road} widthPt={4.2 * widthScale} />
-      <Path d={WATER_FRAME + shoreline} fill={mapColors.water} />
+      <Path d={TILE_FRAME + shoreline} fill={mapColors.water} />
       <Stroke data={shoreline} color={mapColors.waterEdge} widthPt={1.3} />
     </G>
+  );
+}
+
+/** Outlines the circle, and fades the map outside it. */
+function SearchArea({ address, circle }: { address: TileAddress; circle: SearchCircle }): ReactElement {
+  const pathScale = convertToPathUnits(computeScale(address.zoom));
+  const x = (circle.x - address.x / 2 ** address.zoom) * pathScale;
+  const y = (circle.y - address.y / 2 ** address.zoom) * pathScale;
+  const radius = circle.radius * pathScale;
+  const arc = `A${radius} ${radius} 0 0 1`;
+  const outline = `M${x - radius} ${y}${arc} ${x + radius} ${y}${arc} ${x - radius} ${y}Z`;
+  return (
+    <>
+      <Path d={TILE_FRAME + outline} fillRule="evenodd" fill={colors.background} fillOpacity={0.3} />
+      <Stroke data={outline} color={mapColors.searchOutline} widthPt={1.7} dashesPt={[5, 6]} />
+    </>
   );
 }
 
@@ -90,7 +118,6 @@ interface TileViewProps extends TileAddress {
 /** One display tile. The platform rasterizes it once, and gestures only transform the bitmap. */
 export const TileView = memo(function TileView({ zoom, x, y, source, searchCircle }: TileViewProps) {
   const tileCount = 2 ** zoom;
-  const pathScale = convertToPathUnits(computeScale(zoom));
   const layers = useMemo(
     () => source && <TileLayers address={{ zoom, x, y }} source={source} />,
     [zoom, x, y, source],
@@ -103,22 +130,9 @@ export const TileView = memo(function TileView({ zoom, x, y, source, searchCircl
       height={VIEW_SIZE_PT}
       nativeZoom={zoom}
     >
-      <Svg width={VIEW_SIZE_PT} height={VIEW_SIZE_PT} viewBox={VIEW_BOX}>
-        {layers ?? <Path d={WATER_FRAME} fill={mapColors.water} />}
-        {searchCircle && (
-          <Circle
-            cx={(searchCircle.x - x / tileCount) * pathScale}
-            cy={(searchCircle.y - y / tileCount) * pathScale}
-            r={searchCircle.radius * pathScale}
-            fill={colors.teamA}
-            fillOpacity={0.045}
-            stroke={colors.teamA}
-            strokeOpacity={0.6}
-            strokeWidth={convertToPathUnits(1.6)}
-            strokeDasharray={[5, 6].map(convertToPathUnits)}
-            strokeLinecap="round"
-          />
-        )}
+      <Svg width={VIEW_SIZE_PT} height={VIEW_SIZE_PT} viewBox={VIEW_BOX} style={LAYER_STYLE}>
+        {layers ?? <Path d={TILE_FRAME} fill={mapColors.water} />}
+        {searchCircle && <SearchArea address={{ zoom, x, y }} circle={searchCircle} />}
       </Svg>
     </MapAnchor>
   );

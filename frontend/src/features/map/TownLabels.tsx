@@ -30,15 +30,17 @@ const TownName = memo(function TownName({ town, rank, hasDot, offsetX, offsetY }
   return (
     <MapAnchor position={town} width={TOWN_DOT_SIZE_PT} height={TOWN_DOT_SIZE_PT}>
       {hasDot && <View className="flex-1 rounded-full border-[1.5px] border-text-muted bg-surface" />}
-      <Text
-        allowFontScaling={false}
-        numberOfLines={1}
-        selectable={false}
-        className="absolute text-center"
-        style={[frame, RANK_STYLES[rank], HALO_STYLE, { fontSize, lineHeight: height }]}
-      >
-        {town.name}
-      </Text>
+      <View className="absolute" style={frame}>
+        <Text
+          allowFontScaling={false}
+          numberOfLines={1}
+          selectable={false}
+          className="text-center"
+          style={[RANK_STYLES[rank], HALO_STYLE, { fontSize, lineHeight: height }]}
+        >
+          {town.name}
+        </Text>
+      </View>
     </MapAnchor>
   );
 });

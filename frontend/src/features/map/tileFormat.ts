@@ -6,10 +6,12 @@ import type { Bounds, Point } from './types';
 export const TILE_EXTENT = 4096;
 
 const layerNameSchema = z.enum([
+  'meadow',
   'grass',
+  'woodland',
   'forest',
-  'urban',
-  'builtUp',
+  'suburb',
+  'city',
   'river',
   'border',
   'railway',
@@ -21,7 +23,7 @@ const layerNameSchema = z.enum([
 const tileSchema = z.object({
   version: z.literal(1),
   // Coordinates are not validated one by one: a tile holds thousands, written by the tile builder.
-  layers: z.partialRecord(layerNameSchema, z.array(z.custom<number[]>(Array.isArray))),
+  layers: z.record(z.string(), z.array(z.custom<number[]>(Array.isArray))),
   towns: z.array(z.tuple([z.string(), z.number(), z.number(), z.number()])),
 });
 
