@@ -6,6 +6,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppProviders } from '@/AppProviders';
 import type { Services } from '@/services/Services';
 
+import { createFakeLocation } from './fakeLocation';
+
 const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
@@ -13,6 +15,7 @@ const SAFE_AREA_METRICS = {
 
 const DEFAULT_SERVICES: Partial<Services> = {
   apiUrl: 'http://api.test',
+  location: createFakeLocation(),
   mapTiles: { hasTile: () => false, readTile: jest.fn() },
   network: { subscribe: () => () => undefined },
 };

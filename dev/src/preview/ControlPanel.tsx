@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 
 import { LastShare } from './LastShare';
+import { LocationControls } from './LocationControls';
 import { SettingChoice } from './SettingChoice';
 
 export function ControlPanel({ height }: { height: number }): ReactElement {
@@ -17,6 +18,7 @@ export function ControlPanel({ height }: { height: number }): ReactElement {
           settingKey="isOnline"
           options={{ Online: true, 'Airplane mode': false }}
         />
+        <LocationControls />
         <SettingChoice label="Text size" settingKey="textScale" options={{ '1×': 1, '1.3×': 1.3 }} />
         <SettingChoice label="Storage" settingKey="isDiskFull" options={{ Free: false, Full: true }} />
         <LastShare />

@@ -18,6 +18,8 @@ import { Text } from './Text';
 interface SheetProps extends PropsWithChildren {
   isOpen: boolean;
   title: string;
+  /** False when `children` handle vertical drags themselves. The handle still drags the sheet. */
+  isContentDraggable?: boolean;
   /** Called when the user dismisses the sheet; it must set `isOpen` to false. */
   onClose: () => void;
 }
@@ -27,7 +29,12 @@ export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
   return isOpen ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>): ReactElement {
+function OpenSheet({
+  title,
+  isContentDraggable = true,
+  onClose,
+  children,
+}: Omit<SheetProps, 'isOpen'>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -52,6 +59,7 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>): Re
       ref={modalRef}
       onDismiss={handleDismiss}
       stackBehavior="push"
+      enableContentPanningGesture={isContentDraggable}
       topInset={insets.top + 8}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
