@@ -4,7 +4,9 @@ import { usePreviewSettings } from './previewSettings';
 import { standInFiles } from './standIns/standInFiles';
 import { StandInDatePicker } from './standIns/StandInDatePicker';
 import { standInLocation } from './standIns/standInLocation';
+import { standInImageDecoder } from './standIns/standInImageDecoder';
 import { standInMapTiles } from './standIns/standInMapTiles';
+import { standInModelRuntime } from './standIns/standInModelRuntime';
 import { standInNetwork } from './standIns/standInNetwork';
 import { standInShare } from './standIns/standInShare';
 
@@ -12,6 +14,8 @@ export function createStandInServices(): Services {
   return {
     apiUrl: usePreviewSettings.getState().apiUrl,
     network: standInNetwork,
+    imageDecoder: standInImageDecoder,
+    modelRuntime: standInModelRuntime,
     location: standInLocation,
     DatePicker: StandInDatePicker,
     mapTiles: standInMapTiles,

@@ -1,7 +1,9 @@
 import type { Files } from './files/Files';
 import type { DatePicker } from './datePicker/DatePicker';
 import type { LocationService } from './location/LocationService';
+import type { ImageDecoder } from './imageDecoder/ImageDecoder';
 import type { MapTiles } from './mapTiles/MapTiles';
+import type { ModelRuntime } from './modelRuntime/ModelRuntime';
 import type { Network } from './network/Network';
 import type { Share } from './share/Share';
 
@@ -10,6 +12,8 @@ export interface Services {
   /** Base URL of the server, without a trailing slash. */
   apiUrl: string;
   network: Network;
+  imageDecoder: ImageDecoder;
+  modelRuntime: ModelRuntime;
   location: LocationService;
   DatePicker: DatePicker;
   mapTiles: MapTiles;

@@ -4,7 +4,9 @@ import { z } from 'zod';
 import { deviceFiles } from './files/deviceFiles';
 import { DeviceDatePicker } from './datePicker/DeviceDatePicker';
 import { deviceLocation } from './location/deviceLocation';
+import { deviceImageDecoder } from './imageDecoder/deviceImageDecoder';
 import { deviceMapTiles } from './mapTiles/deviceMapTiles';
+import { deviceModelRuntime } from './modelRuntime/deviceModelRuntime';
 import { deviceNetwork } from './network/deviceNetwork';
 import type { Services } from './Services';
 import { deviceShare } from './share/deviceShare';
@@ -15,6 +17,8 @@ export function createDeviceServices(): Services {
   return {
     apiUrl: appConfigSchema.parse(Constants.expoConfig?.extra).apiUrl,
     network: deviceNetwork,
+    imageDecoder: deviceImageDecoder,
+    modelRuntime: deviceModelRuntime,
     location: deviceLocation,
     DatePicker: DeviceDatePicker,
     mapTiles: deviceMapTiles,

@@ -1,0 +1,85 @@
+import { type DecodedPhoto, type ImageDecoder, PhotoError } from '@/services/imageDecoder/ImageDecoder';
+import type { Model, ModelName, ModelRuntime } from '@/services/modelRuntime/ModelRuntime';
+
+import type { Circle } from '../geometry/types';
+import { DetectionError } from './DetectionError';
+import { findCandidates, findSphereUnder } from './findCandidates';
+import { locateProposals } from './locateProposals';
+import { selectCircles } from './selectCircles';
+import type { Detection } from './types';
+
+export interface DetectorServices {
+  imageDecoder: ImageDecoder;
+  modelRuntime: ModelRuntime;
+}
+
+/** Every method rejects with a `DetectionError` when the photo or a model cannot be loaded. */
+export interface Detector {
+  /** Loads the models ahead of the first photo. The other methods load them on demand. */
+  loadModels(): Promise<void>;
+  detectCircles(photoUri: string): Promise<Detection>;
+  /** Returns the outline of the boule or jack under `approximateCircle`, or null when there is none. */
+  snapCircle(photoUri: string, approximateCircle: Circle): Promise<Circle | null>;
+}
+
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Create one per app: it keeps the models and the last decoded photo in memory. */
+export function createDetector({ imageDecoder, modelRuntime }: DetectorServices): Detector {
+  const models: Partial<Record<ModelName, Model>> = {};
+  let lastPhoto: { uri: string; photo: DecodedPhoto } | null = null;
+  let queue: Promise<unknown> = Promise.resolve();
+
+  /** A model has one input tensor and one photo is kept, so tasks must not overlap. */
+  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = queue.then(task);
+    queue = Promise.allSettled([result]);
+    return result;
+  }
+
+  async function getModel(name: ModelName): Promise<Model> {
+    try {
+      return (models[name] ??= await modelRuntime.loadModel(name));
+    } catch (cause) {
+      throw new DetectionError('model_unavailable', `Cannot load model name=${name}`, { cause });
+    }
+  }
+
+  async function decodePhoto(uri: string): Promise<DecodedPhoto> {
+    lastPhoto?.photo.dispose();
+    lastPhoto = null;
+    await yieldToEventLoop();
+    try {
+      lastPhoto = { uri, photo: await imageDecoder.decodePhoto(uri) };
+      return lastPhoto.photo;
+    } catch (cause) {
+      throw cause instanceof PhotoError ? new DetectionError(cause.code, cause.message, { cause }) : cause;
+    }
+  }
+
+  return {
+    loadModels: () =>
+      enqueueTask(async () => {
+        await getModel('locator');
+        await getModel('refiner');
+      }),
+
+    detectCircles: (photoUri) =>
+      enqueueTask(async () => {
+        const photo = await decodePhoto(photoUri);
+        await yieldToEventLoop();
+        const proposals = await locateProposals(photo, await getModel('locator'));
+        await yieldToEventLoop();
+        const candidates = await findCandidates(photo, await getModel('refiner'), proposals);
+        return { photoSize: { width: photo.width, height: photo.height }, ...selectCircles(candidates) };
+      }),
+
+    snapCircle: (photoUri, approximateCircle) =>
+      enqueueTask(async () => {
+        const photo = lastPhoto?.uri === photoUri ? lastPhoto.photo : await decodePhoto(photoUri);
+        return findSphereUnder(photo, await getModel('refiner'), approximateCircle);
+      }),
+  };
+}
