@@ -8,12 +8,14 @@ import { standInImageDecoder } from './standIns/standInImageDecoder';
 import { standInMapTiles } from './standIns/standInMapTiles';
 import { standInModelRuntime } from './standIns/standInModelRuntime';
 import { standInNetwork } from './standIns/standInNetwork';
+import { standInTransport } from './standIns/standInTransport';
 import { standInShare } from './standIns/standInShare';
 
 export function createStandInServices(): Services {
   return {
     apiUrl: usePreviewSettings.getState().apiUrl,
     network: standInNetwork,
+    transport: standInTransport,
     imageDecoder: standInImageDecoder,
     modelRuntime: standInModelRuntime,
     location: standInLocation,

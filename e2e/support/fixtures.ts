@@ -3,10 +3,13 @@ import { createInstance, type TFunction } from 'i18next';
 
 import type { PreviewSettings } from '../../dev/src/previewSettings';
 import { I18N_OPTIONS } from '../../frontend/src/locales/options';
+import type { Account } from './accounts';
 import { API_URL } from './environment';
 
 interface AppOptions {
   path?: string;
+  /** Starts signed in. */
+  account?: Account;
   settings?: Partial<PreviewSettings>;
 }
 
@@ -23,7 +26,19 @@ export function setPreviewSettings(page: Page, settings: Partial<PreviewSettings
   return page.evaluate((values) => window.setPreviewSettings(values), settings);
 }
 
-async function loadApp(page: Page, pageErrors: Error[], { path = '/', settings }: AppOptions = {}) {
+/** Stores the session before the first load only, so that a sign-out survives a reload. */
+function storeSession(page: Page, { token, profile }: Account) {
+  return page.addInitScript(
+    (session) => {
+      if (sessionStorage.getItem(session.token)) return;
+      sessionStorage.setItem(session.token, 'stored');
+      localStorage.setItem('pitchoun.session', JSON.stringify({ version: 1, session }));
+    },
+    { token, profile },
+  );
+}
+
+async function loadApp(page: Page, pageErrors: Error[], { path = '/', settings, account }: AppOptions = {}) {
   page.on('pageerror', (error) => pageErrors.push(error));
   // Against a running Metro server, a hot reload would reset the app in the middle of a test.
   await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
@@ -31,6 +46,7 @@ async function loadApp(page: Page, pageErrors: Error[], { path = '/', settings }
     apiUrl: API_URL,
     ...settings,
   });
+  if (account) await storeSession(page, account);
   await page.goto(path);
   await page.getByRole('button').or(page.getByRole('tab')).first().waitFor({ timeout: 90_000 });
 }

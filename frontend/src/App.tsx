@@ -10,6 +10,7 @@ import '@/locales/i18n';
 import { AppProviders } from '@/AppProviders';
 import { ICON_FONT } from '@/components/Icon';
 import { fonts } from '@/constants/theme';
+import { useStoredState } from '@/context/useStoredState';
 import { Navigation } from '@/navigation/Navigation';
 import type { Services } from '@/services/Services';
 
@@ -22,10 +23,11 @@ export function App({ services }: { services: Services }): ReactElement | null {
     [fonts.strong]: Nunito_800ExtraBold,
     ...ICON_FONT,
   });
-  if (!areFontsLoaded && !fontError) return null;
+  const storedState = useStoredState();
+  if (!storedState || (!areFontsLoaded && !fontError)) return null;
 
   return (
-    <AppProviders services={services}>
+    <AppProviders services={services} storedState={storedState}>
       <StatusBar style="dark" />
       <Navigation onReady={hideSplashScreen} />
     </AppProviders>

@@ -1,18 +1,26 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { ConnectionProvider } from '@/api/ConnectionContext';
 import { ServicesProvider } from '@/context/ServicesContext';
+import { SessionProvider } from '@/context/SessionContext';
 import { ToastProvider } from '@/context/ToastContext';
+import type { StoredState } from '@/context/useStoredState';
 import type { Services } from '@/services/Services';
 
 export function AppProviders({
   services,
+  storedState,
   children,
-}: PropsWithChildren<{ services: Services }>): ReactElement {
+}: PropsWithChildren<{ services: Services; storedState: StoredState }>): ReactElement {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <ServicesProvider value={services}>
-        <ToastProvider>{children}</ToastProvider>
+        <ToastProvider>
+          <ConnectionProvider queryClient={storedState.queryClient} initialSession={storedState.session}>
+            <SessionProvider>{children}</SessionProvider>
+          </ConnectionProvider>
+        </ToastProvider>
       </ServicesProvider>
     </GestureHandlerRootView>
   );

@@ -2,6 +2,7 @@ import { createStaticNavigation, DefaultTheme, type Theme } from '@react-navigat
 import type { ReactElement } from 'react';
 
 import { colors } from '@/constants/theme';
+import { navigationRef } from '@/context/navigationRef';
 
 import { RootStack } from './RootStack';
 
@@ -15,6 +16,7 @@ const StaticNavigation = createStaticNavigation(RootStack);
 export function Navigation({ onReady }: { onReady: () => void }): ReactElement {
   return (
     <StaticNavigation
+      ref={navigationRef}
       theme={NAVIGATION_THEME}
       linking={{ enabled: true, prefixes: ['pitchoun://'], config: { initialRouteName: 'Tabs' } }}
       documentTitle={{ enabled: false }}

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { SignInScreen } from '@/features/auth/SignInScreen';
 import { MatchScreen } from '@/features/matches/MatchScreen';
 import { ResultScreen } from '@/features/measure/result/ResultScreen';
 import { SavedScreen } from '@/features/measure/saved/SavedScreen';
@@ -15,6 +16,7 @@ export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Tabs: { screen: Tabs, linking: { path: '' } },
+    SignIn: { screen: SignInScreen, linking: { path: 'sign-in' } },
     MeasureResult: ResultScreen,
     SavedMeasurements: { screen: SavedScreen, linking: { path: 'measurements' } },
     Teams: { screen: TeamsScreen, linking: { path: 'games/:gameId/teams' } },

@@ -5,6 +5,7 @@ import type { ImageDecoder } from './imageDecoder/ImageDecoder';
 import type { MapTiles } from './mapTiles/MapTiles';
 import type { ModelRuntime } from './modelRuntime/ModelRuntime';
 import type { Network } from './network/Network';
+import type { Transport } from './transport/Transport';
 import type { Share } from './share/Share';
 
 /** Everything that the app takes from its environment. The entry point supplies the implementations. */
@@ -12,6 +13,7 @@ export interface Services {
   /** Base URL of the server, without a trailing slash. */
   apiUrl: string;
   network: Network;
+  transport: Transport;
   imageDecoder: ImageDecoder;
   modelRuntime: ModelRuntime;
   location: LocationService;

@@ -9,6 +9,7 @@ import { deviceMapTiles } from './mapTiles/deviceMapTiles';
 import { deviceModelRuntime } from './modelRuntime/deviceModelRuntime';
 import { deviceNetwork } from './network/deviceNetwork';
 import type { Services } from './Services';
+import { deviceTransport } from './transport/deviceTransport';
 import { deviceShare } from './share/deviceShare';
 
 const appConfigSchema = z.object({ apiUrl: z.url() });
@@ -17,6 +18,7 @@ export function createDeviceServices(): Services {
   return {
     apiUrl: appConfigSchema.parse(Constants.expoConfig?.extra).apiUrl,
     network: deviceNetwork,
+    transport: deviceTransport,
     imageDecoder: deviceImageDecoder,
     modelRuntime: deviceModelRuntime,
     location: deviceLocation,

@@ -1,1 +1,1 @@
-export const auth = {};
+export const auth = { signIn: 'Sign in', createAccount: 'Create an account' };

@@ -1,3 +1,3 @@
 import type { auth as english } from '../en/auth';
 
-export const auth: typeof english = {};
+export const auth: typeof english = { signIn: 'Se connecter', createAccount: 'Créer un compte' };

@@ -1,0 +1,85 @@
+import type { Connection } from '@/api/connection';
+import type { Schemas } from '@/api/types';
+
+import type { AccountData } from './accountData';
+import { navigationRef } from './navigationRef';
+import { saveSession } from './sessionStorage';
+
+/** The session's transitions. Every public method is bound, so that callers can destructure them. */
+export class SessionManager {
+  readonly accountData = new Set<AccountData>();
+  private pendingAction: (() => void) | undefined;
+  private isDeletingAccount = false;
+
+  constructor(private readonly connection: Connection) {}
+
+  /** Runs `action` now, or after the sign-in screen has succeeded. Leaving that screen discards it. */
+  readonly requireSignIn = (action?: () => void): void => {
+    if (this.connection.session.get()) return action?.();
+    this.pendingAction = action;
+    navigationRef.navigate('SignIn');
+  };
+
+  readonly cancelSignIn = (): void => {
+    if (!this.connection.session.get()) this.pendingAction = undefined;
+  };
+
+  readonly resumePendingAction = (): void => {
+    const action = this.pendingAction;
+    this.pendingAction = undefined;
+    action?.();
+  };
+
+  readonly startSession = (session: Schemas['Session']): Promise<void> => this.setSession(session);
+
+  /** Ignores a profile that arrives after its account has signed out. */
+  readonly setProfile = async (profile: Schemas['Profile']): Promise<void> => {
+    const session = this.connection.session.get();
+    if (session?.profile.id === profile.id) await this.setSession({ ...session, profile });
+  };
+
+  readonly hasUnsentData = async (): Promise<boolean> => {
+    const accountId = this.connection.session.get()?.profile.id;
+    if (!accountId) return false;
+    const answers = await Promise.all([...this.accountData].map((data) => data.hasUnsentData?.(accountId)));
+    return answers.includes(true);
+  };
+
+  /** Works offline: the phone forgets the token whether or not the server could revoke it. */
+  readonly signOut = async (): Promise<void> => {
+    this.connection.api
+      .post('/auth/logout')
+      .catch((error: unknown) => console.warn(`POST /auth/logout failed: ${String(error)}`));
+    await this.endSession();
+  };
+
+  readonly deleteAccount = async (): Promise<void> => {
+    this.isDeletingAccount = true;
+    try {
+      await this.connection.api.delete('/me');
+      await this.endSession();
+    } finally {
+      this.isDeletingAccount = false;
+    }
+  };
+
+  /** Discards the session if the server has rejected its token. Returns true when the user must be told. */
+  readonly expireRejectedSession = (): boolean => {
+    const { session, rejectedToken } = this.connection;
+    if (session.get()?.token !== rejectedToken.get()) return false;
+    // During a deletion, a concurrent request can get its 401 before DELETE /me has answered.
+    void (this.isDeletingAccount ? this.endSession() : this.setSession(null));
+    return !this.isDeletingAccount;
+  };
+
+  private async endSession(): Promise<void> {
+    const accountId = this.connection.session.get()?.profile.id;
+    if (!accountId) return;
+    await Promise.all([this.setSession(null), ...[...this.accountData].map(({ clear }) => clear(accountId))]);
+  }
+
+  private setSession(session: Schemas['Session'] | null): Promise<void> {
+    this.connection.session.set(session);
+    return saveSession(session);
+  }
+}
