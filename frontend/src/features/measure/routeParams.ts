@@ -1,3 +1,5 @@
+import type { CameraPose } from './geometry/types';
+
 /** The match for which a photo is taken. The result then offers to add the end to it. */
 export interface MatchContext {
   gameId: string;
@@ -9,7 +11,7 @@ export interface MatchContext {
 export interface Capture {
   /** A temporary file. The result screen deletes it when it closes. */
   photoUri: string;
-  pose: { gravity: readonly [number, number, number] | null; focalLength35mm: number | null };
+  pose: CameraPose;
 }
 
 export type MeasureResultParams =

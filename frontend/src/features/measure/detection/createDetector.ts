@@ -20,6 +20,8 @@ export interface Detector {
   detectCircles(photoUri: string): Promise<Detection>;
   /** Returns the outline of the boule or jack under `approximateCircle`, or null when there is none. */
   snapCircle(photoUri: string, approximateCircle: Circle): Promise<Circle | null>;
+  /** Calls `read` with the decoded photo, which is decoded only if it is not the last one. Needs no model. */
+  readPhoto<Result>(photoUri: string, read: (photo: DecodedPhoto) => Result): Promise<Result>;
 }
 
 function yieldToEventLoop(): Promise<void> {
@@ -75,6 +77,11 @@ export function createDetector({ imageDecoder, modelRuntime }: DetectorServices)
         const candidates = await findCandidates(photo, await getModel('refiner'), proposals);
         return { photoSize: { width: photo.width, height: photo.height }, ...selectCircles(candidates) };
       }),
+
+    readPhoto: (photoUri, read) =>
+      enqueueTask(async () =>
+        read(lastPhoto?.uri === photoUri ? lastPhoto.photo : await decodePhoto(photoUri)),
+      ),
 
     snapCircle: (photoUri, approximateCircle) =>
       enqueueTask(async () => {
