@@ -5,6 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
@@ -26,7 +27,9 @@ interface SheetProps extends PropsWithChildren {
 
 /** A modal bottom sheet, as tall as its content. `children` mount each time that it opens. */
 export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
-  return isOpen ? <OpenSheet {...props} /> : null;
+  // Sheets are drawn above the navigator, so one would otherwise cover the screen that it opened.
+  const isScreenFocused = useIsFocused();
+  return isOpen && isScreenFocused ? <OpenSheet {...props} /> : null;
 }
 
 function OpenSheet({

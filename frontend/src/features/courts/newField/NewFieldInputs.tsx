@@ -1,0 +1,101 @@
+import uniqBy from 'lodash/uniqBy';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAddressMatches, useDuplicateField } from '@/api/fields';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { FormField } from '@/components/FormField';
+import { ListCard } from '@/components/ListCard';
+import { TextField } from '@/components/TextField';
+import { useDebouncedValue } from '@/context/useDebouncedValue';
+import { computeDistanceKm } from '@/features/map/distance';
+import type { Coordinates } from '@/features/map/types';
+
+import { FieldRow } from '../FieldRow';
+import { formatDistanceKm } from '../formatDistanceKm';
+import { CurrentPositionButton } from './CurrentPositionButton';
+import type { NewFieldForm } from './useNewFieldForm';
+
+const MAX_NAME_LENGTH = 80;
+const MAX_ADDRESS_LENGTH = 200;
+const MAX_SUGGESTION_COUNT = 3;
+
+interface NewFieldInputsProps {
+  form: NewFieldForm;
+  origin: Coordinates | null;
+  submitLabel: string;
+}
+
+export function NewFieldInputs({ form, origin, submitLabel }: NewFieldInputsProps): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { draft, errors, updateDraft } = form;
+  const searchedAddress = useDebouncedValue(draft.address);
+  const matches = useAddressMatches(searchedAddress, origin);
+  const duplicateField = useDuplicateField(draft.position).data;
+
+  const existingFields = uniqBy(
+    [...(duplicateField ? [duplicateField] : []), ...(matches.data?.fields ?? [])],
+    'id',
+  );
+  const towns = draft.position ? [] : (matches.data?.towns ?? []).slice(0, MAX_SUGGESTION_COUNT);
+  // While the suggestions describe an older text, the server finds the town in the submitted address.
+  const areMatchesCurrent = searchedAddress === draft.address && !matches.isPlaceholderData;
+  const selectedTownId = draft.townId ?? towns[0]?.id;
+
+  return (
+    <>
+      <TextField
+        label={t('courts.form.name')}
+        placeholder={t('courts.form.namePlaceholder')}
+        maxLength={MAX_NAME_LENGTH}
+        value={draft.name}
+        error={errors.name}
+        onChangeText={(name) => updateDraft({ name })}
+      />
+      <TextField
+        label={t('courts.form.address')}
+        placeholder={t('courts.form.addressPlaceholder')}
+        icon="search"
+        autoCorrect={false}
+        maxLength={MAX_ADDRESS_LENGTH}
+        value={draft.address}
+        error={errors.address}
+        onChangeText={(address) => updateDraft({ address, townId: null })}
+      />
+      {existingFields.length > 0 && (
+        <FormField label={t('courts.form.existingFields')}>
+          <ListCard>
+            {existingFields.slice(0, MAX_SUGGESTION_COUNT).map((field) => (
+              <FieldRow key={field.id} field={field} origin={origin} onPress={form.selectExistingField} />
+            ))}
+          </ListCard>
+        </FormField>
+      )}
+      {towns.length > 0 && (
+        <FormField label={t('courts.form.town')} hint={t('courts.form.townHint')}>
+          <View role="radiogroup" aria-label={t('courts.form.town')} className="flex-row flex-wrap gap-1.5">
+            {towns.map((town) => (
+              <Chip
+                key={town.id}
+                role="radio"
+                label={`${town.name} · ${origin ? formatDistanceKm(computeDistanceKm(origin, town), i18n.language) : town.countryCode}`}
+                isSelected={town.id === selectedTownId}
+                onPress={() => updateDraft({ townId: town.id })}
+              />
+            ))}
+          </View>
+        </FormField>
+      )}
+      <CurrentPositionButton position={draft.position} onChange={(position) => updateDraft({ position })} />
+      {errors.form && <Banner tone="danger" message={errors.form} />}
+      <Button
+        label={submitLabel}
+        isLoading={form.isSubmitting}
+        onPress={() => form.submit(areMatchesCurrent ? selectedTownId : undefined)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,9 @@
+import sortBy from 'lodash/sortBy';
+
+import { computeDistanceKm } from '@/features/map/distance';
+import type { Coordinates } from '@/features/map/types';
+
+/** Sorts nearest first. Without `origin`, the order is unchanged. */
+export function sortByDistance<Item extends Coordinates>(items: Item[], origin: Coordinates | null): Item[] {
+  return origin ? sortBy(items, (item) => computeDistanceKm(origin, item)) : items;
+}
