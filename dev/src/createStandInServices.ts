@@ -8,6 +8,7 @@ import { standInImageDecoder } from './standIns/standInImageDecoder';
 import { standInMapTiles } from './standIns/standInMapTiles';
 import { standInModelRuntime } from './standIns/standInModelRuntime';
 import { standInNetwork } from './standIns/standInNetwork';
+import { standInPhotoPicker } from './standIns/standInPhotoPicker';
 import { standInTransport } from './standIns/standInTransport';
 import { standInShare } from './standIns/standInShare';
 
@@ -15,6 +16,7 @@ export function createStandInServices(): Services {
   return {
     apiUrl: usePreviewSettings.getState().apiUrl,
     network: standInNetwork,
+    photoPicker: standInPhotoPicker,
     transport: standInTransport,
     imageDecoder: standInImageDecoder,
     modelRuntime: standInModelRuntime,

@@ -46,8 +46,12 @@ export function useSetFavorite(): UseMutationResult<void, Error, { field: Field;
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: ({ field, isFavorite }) =>
-      api[isFavorite ? 'put' : 'delete']('/me/favorites/{fieldId}', { path: { fieldId: field.id } }),
+    mutationFn: ({ field, isFavorite }) => {
+      const path = { fieldId: field.id };
+      return isFavorite
+        ? api.put('/me/favorites/{fieldId}', { path })
+        : api.delete('/me/favorites/{fieldId}', { path });
+    },
     onSuccess: (_result, { field, isFavorite }) => {
       queryClient.setQueryData<Field[]>(FAVORITES_KEY, (favorites = []) => {
         const otherFavorites = favorites.filter(({ id }) => id !== field.id);

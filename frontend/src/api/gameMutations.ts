@@ -74,3 +74,9 @@ export function useRemoveParticipant(): GameMutation<GameReference & { participa
     api.delete('/games/{gameId}/participants/{participantId}', { path: { gameId, participantId } }),
   );
 }
+
+export function useInvitePlayer(): GameMutation<GameReference & { playerId: string }> {
+  return useGameMutation((api, { gameId, playerId }) =>
+    api.post('/games/{gameId}/invitations', { path: { gameId }, body: { playerId } }),
+  );
+}

@@ -1,6 +1,9 @@
 import type { components, paths } from './generated/schema';
 
 export type Schemas = components['schemas'];
+export type GameDetail = Schemas['GameDetail'];
+export type Player = Schemas['Player'];
+export type Field = Schemas['Field'];
 
 export type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
 

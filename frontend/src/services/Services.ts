@@ -5,6 +5,7 @@ import type { ImageDecoder } from './imageDecoder/ImageDecoder';
 import type { MapTiles } from './mapTiles/MapTiles';
 import type { ModelRuntime } from './modelRuntime/ModelRuntime';
 import type { Network } from './network/Network';
+import type { PhotoPicker } from './photoPicker/PhotoPicker';
 import type { Transport } from './transport/Transport';
 import type { Share } from './share/Share';
 
@@ -13,6 +14,7 @@ export interface Services {
   /** Base URL of the server, without a trailing slash. */
   apiUrl: string;
   network: Network;
+  photoPicker: PhotoPicker;
   transport: Transport;
   imageDecoder: ImageDecoder;
   modelRuntime: ModelRuntime;

@@ -8,6 +8,7 @@ import { deviceImageDecoder } from './imageDecoder/deviceImageDecoder';
 import { deviceMapTiles } from './mapTiles/deviceMapTiles';
 import { deviceModelRuntime } from './modelRuntime/deviceModelRuntime';
 import { deviceNetwork } from './network/deviceNetwork';
+import { devicePhotoPicker } from './photoPicker/devicePhotoPicker';
 import type { Services } from './Services';
 import { deviceTransport } from './transport/deviceTransport';
 import { deviceShare } from './share/deviceShare';
@@ -18,6 +19,7 @@ export function createDeviceServices(): Services {
   return {
     apiUrl: appConfigSchema.parse(Constants.expoConfig?.extra).apiUrl,
     network: deviceNetwork,
+    photoPicker: devicePhotoPicker,
     transport: deviceTransport,
     imageDecoder: deviceImageDecoder,
     modelRuntime: deviceModelRuntime,

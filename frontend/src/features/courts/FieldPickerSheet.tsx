@@ -9,7 +9,7 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
 import { SkeletonList } from '@/components/SkeletonList';
-import { usePosition } from '@/features/location/usePosition';
+import { useSearchArea } from '@/features/location/useSearchArea';
 import type { Coordinates } from '@/features/map/types';
 
 import { FieldRow } from './FieldRow';
@@ -29,7 +29,7 @@ interface FieldPickerSheetProps {
 /** Picks a favorite, a nearby field or a new field by address. */
 export function FieldPickerSheet({ isOpen, onClose, onSelect }: FieldPickerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { position: origin } = usePosition();
+  const { origin } = useSearchArea();
   const [isCreating, setIsCreating] = useState(false);
   const form = useNewFieldForm(selectField);
 
