@@ -1,6 +1,8 @@
 import type { Services } from '@/services/Services';
 
 import { usePreviewSettings } from './previewSettings';
+import { standInAccelerometer } from './standIns/standInAccelerometer';
+import { standInCamera } from './standIns/standInCamera';
 import { standInFiles } from './standIns/standInFiles';
 import { StandInDatePicker } from './standIns/StandInDatePicker';
 import { standInLocation } from './standIns/standInLocation';
@@ -16,6 +18,8 @@ export function createStandInServices(): Services {
   return {
     apiUrl: usePreviewSettings.getState().apiUrl,
     network: standInNetwork,
+    accelerometer: standInAccelerometer,
+    camera: standInCamera,
     photoPicker: standInPhotoPicker,
     transport: standInTransport,
     imageDecoder: standInImageDecoder,

@@ -1,13 +1,26 @@
 import { create } from 'zustand';
 
+import type { CameraPermission } from '@/services/camera/Camera';
 import type { LocationPermission, Position } from '@/services/location/LocationService';
 
 import { DEMO_POSITIONS } from './demoPositions';
+import type { Tilt, Tremor } from './simulatedMotion';
 
 /** The simulated state of the phone. Stand-ins read it; the control panel and Playwright write it. */
 export interface PreviewSettings {
   apiUrl: string;
   isOnline: boolean;
+  cameraPermission: CameraPermission;
+  cameraCondition: 'working' | 'missing' | 'captureFails' | 'captureHangs';
+  /** The name of a file in samples/, or the URI of any other photo. */
+  photo: string;
+  /** Null holds the phone in the pose of `photo`. */
+  tilt: Tilt | null;
+  tremor: Tremor;
+  /** 0 simulates a phone without an accelerometer. */
+  sensorRateHz: number;
+  /** The sensor's error along the screen's x axis. */
+  sensorOffsetG: number;
   locationPermission: LocationPermission;
   /** Null simulates disabled location services. */
   position: Position | null;
@@ -26,6 +39,13 @@ declare global {
 const DEFAULT_SETTINGS: PreviewSettings = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:5100',
   isOnline: true,
+  cameraPermission: 'undetermined',
+  cameraCondition: 'working',
+  photo: 'scene-1032.jpg',
+  tilt: null,
+  tremor: 'none',
+  sensorRateHz: 60,
+  sensorOffsetG: 0,
   locationPermission: 'granted',
   position: DEMO_POSITIONS.Marseille,
   textScale: 1,

@@ -4,8 +4,10 @@ import { ScrollView } from 'react-native';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 
+import { CameraControls } from './CameraControls';
 import { LastShare } from './LastShare';
 import { LocationControls } from './LocationControls';
+import { SensorControls } from './SensorControls';
 import { SettingChoice } from './SettingChoice';
 
 export function ControlPanel({ height }: { height: number }): ReactElement {
@@ -13,6 +15,8 @@ export function ControlPanel({ height }: { height: number }): ReactElement {
     <Card className="w-96 shrink" style={{ maxHeight: height }}>
       <ScrollView contentContainerClassName="gap-4 p-5">
         <Text variant="title">Preview controls</Text>
+        <CameraControls />
+        <SensorControls />
         <SettingChoice
           label="Network"
           settingKey="isOnline"

@@ -4,8 +4,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { SignInScreen } from '@/features/auth/SignInScreen';
 import { MatchScreen } from '@/features/matches/MatchScreen';
+import { MatchCameraScreen } from '@/features/measure/camera/CameraScreen';
 import { ResultScreen } from '@/features/measure/result/ResultScreen';
 import { SavedScreen } from '@/features/measure/saved/SavedScreen';
+import { CalibrationScreen } from '@/features/spirit-level/calibration/CalibrationScreen';
 import { TeamsScreen } from '@/features/teams/TeamsScreen';
 
 import { Tabs } from './Tabs';
@@ -18,6 +20,8 @@ export const RootStack = createNativeStackNavigator({
     Tabs: { screen: Tabs, linking: { path: '' } },
     SignIn: { screen: SignInScreen, linking: { path: 'sign-in' } },
     MeasureResult: ResultScreen,
+    MatchCamera: MatchCameraScreen,
+    Calibration: { screen: CalibrationScreen, linking: { path: 'calibration' } },
     SavedMeasurements: { screen: SavedScreen, linking: { path: 'measurements' } },
     Teams: { screen: TeamsScreen, linking: { path: 'games/:gameId/teams' } },
     Match: { screen: MatchScreen, linking: { path: 'games/:gameId/matches/:matchId' } },

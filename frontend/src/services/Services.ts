@@ -1,3 +1,5 @@
+import type { Accelerometer } from './accelerometer/Accelerometer';
+import type { Camera } from './camera/Camera';
 import type { Files } from './files/Files';
 import type { DatePicker } from './datePicker/DatePicker';
 import type { LocationService } from './location/LocationService';
@@ -14,6 +16,8 @@ export interface Services {
   /** Base URL of the server, without a trailing slash. */
   apiUrl: string;
   network: Network;
+  accelerometer: Accelerometer;
+  camera: Camera;
   photoPicker: PhotoPicker;
   transport: Transport;
   imageDecoder: ImageDecoder;

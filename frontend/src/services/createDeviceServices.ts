@@ -1,6 +1,8 @@
 import Constants from 'expo-constants';
 import { z } from 'zod';
 
+import { deviceAccelerometer } from './accelerometer/deviceAccelerometer';
+import { deviceCamera } from './camera/deviceCamera';
 import { deviceFiles } from './files/deviceFiles';
 import { DeviceDatePicker } from './datePicker/DeviceDatePicker';
 import { deviceLocation } from './location/deviceLocation';
@@ -19,6 +21,8 @@ export function createDeviceServices(): Services {
   return {
     apiUrl: appConfigSchema.parse(Constants.expoConfig?.extra).apiUrl,
     network: deviceNetwork,
+    accelerometer: deviceAccelerometer,
+    camera: deviceCamera,
     photoPicker: devicePhotoPicker,
     transport: deviceTransport,
     imageDecoder: deviceImageDecoder,

@@ -1,0 +1,91 @@
+import mapValues from 'lodash/mapValues';
+
+import type { AccelerometerSample, Vector3 } from '@/services/accelerometer/Accelerometer';
+
+import { findHighSide, type Side } from './highSide';
+import { computeMotionG } from './motion';
+import { updateThreshold, type Threshold, type ThresholdState } from './threshold';
+import { filterGravity } from './tiltFilter';
+import { computeTiltDegrees } from './vector';
+
+export const LEVEL_LIMIT_DEGREES = 3;
+export const DISTORTION_LIMIT_DEGREES = 10;
+const HISTORY_WINDOW_MS = 450;
+
+const THRESHOLDS = {
+  level: { input: 'tiltDegrees', limit: LEVEL_LIMIT_DEGREES, margin: 0.6 },
+  undistorted: { input: 'tiltDegrees', limit: DISTORTION_LIMIT_DEGREES, margin: 1 },
+  facingGround: { input: 'tiltDegrees', limit: 50, margin: 3 },
+  screenUp: { input: 'tiltDegrees', limit: 120, margin: 3 },
+  still: { input: 'motionG', limit: 0.06, margin: 0.01 },
+  unshaken: { input: 'motionG', limit: 0.25, margin: 0.05 },
+} as const satisfies Record<string, Threshold & { input: string }>;
+
+type ThresholdName = keyof typeof THRESHOLDS;
+
+export type LevelStatus = 'level' | 'tilted' | 'distorted' | 'upright' | 'screenDown' | 'moving';
+
+export interface LevelState {
+  /** The last HISTORY_WINDOW_MS of samples, oldest first. */
+  samples: AccelerometerSample[];
+  timestampMs: number;
+  /** Filtered. */
+  gravity: Vector3;
+  tiltDegrees: number;
+  highSide: Side;
+  thresholds: Record<ThresholdName, ThresholdState>;
+}
+
+function createLevelState({ gravity, timestampMs }: AccelerometerSample): LevelState {
+  return {
+    samples: [],
+    timestampMs,
+    gravity,
+    tiltDegrees: computeTiltDegrees(gravity),
+    highSide: 'top',
+    // One sample cannot show that the phone is still.
+    thresholds: mapValues(THRESHOLDS, (_, name) => ({
+      isWithin: name !== 'still',
+      exceededAtMs: timestampMs,
+    })),
+  };
+}
+
+/** Advances the level by one sample. `previousState` is null for the first sample. */
+export function updateLevelState(previousState: LevelState | null, sample: AccelerometerSample): LevelState {
+  const { timestampMs } = sample;
+  const isContinuous = previousState && timestampMs - previousState.timestampMs <= HISTORY_WINDOW_MS;
+  const state = isContinuous ? previousState : createLevelState(sample);
+
+  const samples = [...state.samples, sample].filter(
+    (candidate) => timestampMs - candidate.timestampMs <= HISTORY_WINDOW_MS,
+  );
+  const intervalMs = timestampMs - state.timestampMs;
+  const gravity = filterGravity(state.gravity, samples, { timestampMs, intervalMs });
+  const inputs = { tiltDegrees: computeTiltDegrees(gravity), motionG: computeMotionG(samples) };
+
+  return {
+    samples,
+    timestampMs,
+    gravity,
+    tiltDegrees: inputs.tiltDegrees,
+    highSide: findHighSide(gravity, state.highSide),
+    thresholds: mapValues(THRESHOLDS, (threshold, name) =>
+      updateThreshold(
+        state.thresholds[name as ThresholdName],
+        threshold,
+        inputs[threshold.input],
+        timestampMs,
+      ),
+    ),
+  };
+}
+
+export function getLevelStatus({ thresholds }: LevelState): LevelStatus {
+  if (!thresholds.unshaken.isWithin) return 'moving';
+  if (!thresholds.screenUp.isWithin) return 'screenDown';
+  if (!thresholds.facingGround.isWithin) return 'upright';
+  if (!thresholds.undistorted.isWithin) return 'distorted';
+  if (!thresholds.level.isWithin) return 'tilted';
+  return thresholds.still.isWithin ? 'level' : 'moving';
+}
