@@ -6,6 +6,7 @@ import { ServicesProvider } from '@/context/ServicesContext';
 import { SessionProvider } from '@/context/SessionContext';
 import { ToastProvider } from '@/context/ToastContext';
 import type { StoredState } from '@/context/useStoredState';
+import { MatchQueueProvider } from '@/features/matches/queue/MatchQueueContext';
 import type { Services } from '@/services/Services';
 
 export function AppProviders({
@@ -18,7 +19,9 @@ export function AppProviders({
       <ServicesProvider value={services}>
         <ToastProvider>
           <ConnectionProvider queryClient={storedState.queryClient} initialSession={storedState.session}>
-            <SessionProvider>{children}</SessionProvider>
+            <SessionProvider>
+              <MatchQueueProvider>{children}</MatchQueueProvider>
+            </SessionProvider>
           </ConnectionProvider>
         </ToastProvider>
       </ServicesProvider>

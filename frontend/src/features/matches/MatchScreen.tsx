@@ -1,19 +1,74 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import type { Match } from '@/api/matches';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
-import { SkeletonList } from '@/components/SkeletonList';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { useSession } from '@/context/SessionContext';
 
-type MatchScreenProps = StaticScreenProps<{
-  gameId: string;
-  matchId: string;
-  measuredEnd?: { team: 'A' | 'B'; points: number; measurementId: string };
-}>;
+import { GameLoader, MatchSignedOutScreen } from './GameLoader';
+import { QueueStatus } from './queue/QueueStatus';
+import { ScoreboardView } from './scoreboard/ScoreboardView';
+import { getWinnerSide } from './rules/scoring';
+import { useGameMatches, type Game } from './useGameMatches';
+import { useMatchActions } from './useMatchActions';
+import { useMeasuredEnd, type MeasuredEnd } from './useMeasuredEnd';
+import { WinnerView } from './winner/WinnerView';
 
-export function MatchScreen(_props: MatchScreenProps): ReactElement {
+type MatchParams = { gameId: string; inviteToken?: string; matchId: string; measuredEnd?: MeasuredEnd };
+
+export function MatchScreen({ route: { params } }: StaticScreenProps<MatchParams>): ReactElement {
+  const { t } = useTranslation();
   return (
-    <Screen>
-      <SkeletonList />
+    <GameLoader gameId={params.gameId} inviteToken={params.inviteToken} title={t('matches.title')}>
+      {(game) => <MatchSelector game={game} params={params} />}
+    </GameLoader>
+  );
+}
+
+function MatchSelector({ game, params }: { game: Game; params: MatchParams }): ReactElement {
+  const { isSignedIn } = useSession();
+  const matches = useGameMatches(game);
+  const match = matches.find(({ id }) => id === params.matchId);
+  if (!match) return isSignedIn ? <MissingMatchView params={params} /> : <MatchSignedOutScreen />;
+  return (
+    <MatchView key={match.id} game={game} match={match} matches={matches} measuredEnd={params.measuredEnd} />
+  );
+}
+
+interface MatchViewProps {
+  game: Game;
+  match: Match;
+  matches: Match[];
+  measuredEnd?: MeasuredEnd;
+}
+
+function MatchView({ measuredEnd, ...props }: MatchViewProps): ReactElement {
+  const actions = useMatchActions(props.match, props.matches);
+  useMeasuredEnd(props.match, measuredEnd);
+  const winnerSide = getWinnerSide(props.match);
+  return winnerSide ? (
+    <WinnerView {...props} actions={actions} winnerSide={winnerSide} />
+  ) : (
+    <ScoreboardView {...props} actions={actions} />
+  );
+}
+
+function MissingMatchView({ params: { gameId, inviteToken } }: { params: MatchParams }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen header={<ScreenHeader title={t('matches.title')} />}>
+      <QueueStatus gameId={gameId} />
+      <EmptyState mood="sad" title={t('matches.missing.title')} message={t('matches.missing.message')}>
+        <Button
+          label={t('matches.missing.action')}
+          onPress={() => navigation.dispatch(StackActions.popTo('GameDetail', { gameId, inviteToken }))}
+        />
+      </EmptyState>
     </Screen>
   );
 }

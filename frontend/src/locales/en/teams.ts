@@ -1,1 +1,51 @@
-export const teams = {};
+export const teams = {
+  title: 'Teams',
+  format: 'Format',
+  formats: { singles: 'Singles', doubles: 'Doubles', triples: 'Triples' },
+  attendance: {
+    title: 'Who is playing?',
+    count: '{{present}} of {{total}}',
+    hint: 'Untick anyone who is not here.',
+    edit: 'Change who is playing',
+    absent: 'Not here',
+  },
+  tooFewPlayers: {
+    singles: 'Singles need {{required}} players, and you have {{present}}. Add a guest from the game’s page.',
+    doubles: 'Doubles need {{required}} players, and you have {{present}}. Try singles, or add a guest.',
+    triples:
+      'Triples need {{required}} players, and you have {{present}}. Try smaller teams, or add a guest.',
+  },
+  drawTeams: 'Draw teams',
+  redraw: 'Draw',
+  noOtherDraw: 'No other draw is as fair. Swap players to change the teams.',
+  start_one: 'Start match',
+  start_other: 'Start {{count}} matches',
+  levelTotal: 'Level total {{total}}',
+  balanced: 'Evenly matched · {{first}} to {{second}}',
+  unbalanced: 'Uneven teams · {{first}} to {{second}}',
+  waitingTeam: 'Waiting team',
+  waitingNotice: 'One team has no opponent. Its players go first in the next draw.',
+  substitutes_one: 'Substitute',
+  substitutes_other: 'Substitutes',
+  substituteWarning_one: 'The players don’t divide evenly: {{names}} is the substitute this time.',
+  substituteWarning_other: 'The players don’t divide evenly: {{names}} are the substitutes this time.',
+  nameSeparator: ' and ',
+  rosterChanged: 'The players have changed since this draw.',
+  drawAgain: 'Draw again',
+  swap: {
+    hint: 'Drag a player onto another to swap them, or tap one and then the other.',
+    selected: 'Tap the player to swap with {{name}}.',
+    done: '{{first}} and {{second}} swapped.',
+  },
+  replace: {
+    title_one: 'Abandon the match in play?',
+    title_other: 'Abandon the {{count}} matches in play?',
+    message: 'Starting with these teams drops any unfinished score. Finished matches stay saved.',
+    confirm: 'Abandon and start',
+  },
+  cancelled: { title: 'No teams to draw', message: 'This game was cancelled.' },
+  organizerOnly: {
+    title: 'The organizer draws the teams',
+    message: 'They will show on the game’s page as soon as a match starts.',
+  },
+};

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/Avatar';
+import { LevelDots } from '@/components/LevelDots';
+import { Text } from '@/components/Text';
+
+import type { DrawPlayer } from './draw/lineup';
+
+export interface Player extends DrawPlayer {
+  name: string;
+}
+
+export function usePlayerLabel({ name, role, level }: Player): string {
+  const { t } = useTranslation();
+  return [name, t(`common.roles.${role}`), t(`common.levels.${level}`)].join(', ');
+}
+
+/** The content of a player's row: avatar, name, role and level. */
+export function PlayerSummary({ player, caption }: { player: Player; caption?: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="min-h-14 flex-1 flex-row items-center gap-2.5 py-1.5">
+      <Avatar name={player.name} />
+      <View className="flex-1">
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {player.name}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {caption ?? t(`common.roles.${player.role}`)}
+        </Text>
+      </View>
+      <LevelDots level={player.level} />
+    </View>
+  );
+}
