@@ -10,6 +10,7 @@ import { standInImageDecoder } from './standIns/standInImageDecoder';
 import { standInMapTiles } from './standIns/standInMapTiles';
 import { standInModelRuntime } from './standIns/standInModelRuntime';
 import { standInNetwork } from './standIns/standInNetwork';
+import { standInPush } from './standIns/standInPush';
 import { standInPhotoPicker } from './standIns/standInPhotoPicker';
 import { standInTransport } from './standIns/standInTransport';
 import { standInShare } from './standIns/standInShare';
@@ -18,6 +19,7 @@ export function createStandInServices(): Services {
   return {
     apiUrl: usePreviewSettings.getState().apiUrl,
     network: standInNetwork,
+    push: standInPush,
     accelerometer: standInAccelerometer,
     camera: standInCamera,
     photoPicker: standInPhotoPicker,

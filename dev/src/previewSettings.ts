@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import type { CameraPermission } from '@/services/camera/Camera';
 import type { LocationPermission, Position } from '@/services/location/LocationService';
+import type { PushPermission } from '@/services/push/PushService';
 
 import { DEMO_POSITIONS } from './demoPositions';
 import type { Tilt, Tremor } from './simulatedMotion';
@@ -24,6 +25,7 @@ export interface PreviewSettings {
   locationPermission: LocationPermission;
   /** Null simulates disabled location services. */
   position: Position | null;
+  pushPermission: PushPermission;
   textScale: number;
   isDiskFull: boolean;
 }
@@ -48,6 +50,7 @@ const DEFAULT_SETTINGS: PreviewSettings = {
   sensorOffsetG: 0,
   locationPermission: 'granted',
   position: DEMO_POSITIONS.Marseille,
+  pushPermission: 'requestable',
   textScale: 1,
   isDiskFull: false,
 };

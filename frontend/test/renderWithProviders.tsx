@@ -11,12 +11,13 @@ import { navigationRef } from '@/context/navigationRef';
 import type { Services } from '@/services/Services';
 
 import { createFakeServer } from '../../dev/src/fakeServer/createFakeServer';
+import { FakePush } from '../../dev/src/standIns/FakePush';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeSocket } from './FakeSocket';
 
 import { createFakeLocation } from './fakeLocation';
 
-export { createFakeServer };
+export { createFakeServer, FakePush };
 export { FakeApiError } from '../../dev/src/fakeServer/FakeServer';
 
 export const TEST_TOKEN = 'test-token';
@@ -61,7 +62,13 @@ export function renderWithProviders(
         : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)),
     openSocket: socket.open,
   };
-  const allServices = { ...DEFAULT_SERVICES, network, transport, ...services } as Services;
+  const allServices = {
+    ...DEFAULT_SERVICES,
+    network,
+    transport,
+    push: new FakePush(),
+    ...services,
+  } as Services;
   const storedState = { queryClient, session: profile ? { token: TEST_TOKEN, profile } : null };
   server.data.profile ??= profile ?? null;
   const view = render(element, {

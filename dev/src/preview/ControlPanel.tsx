@@ -5,9 +5,11 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 
 import { CameraControls } from './CameraControls';
+import { DemoLogins } from './DemoLogins';
 import { LastShare } from './LastShare';
 import { LocationControls } from './LocationControls';
 import { SensorControls } from './SensorControls';
+import { PushControls } from './PushControls';
 import { SettingChoice } from './SettingChoice';
 
 export function ControlPanel({ height }: { height: number }): ReactElement {
@@ -25,6 +27,8 @@ export function ControlPanel({ height }: { height: number }): ReactElement {
         <LocationControls />
         <SettingChoice label="Text size" settingKey="textScale" options={{ '1×': 1, '1.3×': 1.3 }} />
         <SettingChoice label="Storage" settingKey="isDiskFull" options={{ Free: false, Full: true }} />
+        <DemoLogins />
+        <PushControls />
         <LastShare />
       </ScrollView>
     </Card>

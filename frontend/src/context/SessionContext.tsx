@@ -8,7 +8,6 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useConnection } from '@/api/ConnectionContext';
 import type { Schemas } from '@/api/types';
@@ -16,7 +15,6 @@ import { useAccountQueryCache } from '@/api/useAccountQueryCache';
 
 import { AccountDataContext } from './accountData';
 import { SessionManager } from './SessionManager';
-import { useToast } from './ToastContext';
 
 type SessionActions = Pick<
   SessionManager,
@@ -34,16 +32,17 @@ interface SessionValue extends SessionActions {
   profile: Schemas['Profile'] | null;
   token: string | null;
   isSignedIn: boolean;
+  /** True when a 401 has ended the last session. */
+  isExpired: boolean;
 }
 
 const SessionContext = createContext<SessionValue | null>(null);
 
 export function SessionProvider({ children }: PropsWithChildren): ReactElement {
-  const { t } = useTranslation();
-  const showToast = useToast();
   const connection = useConnection();
   const [manager] = useState(() => new SessionManager(connection));
   const session = useSyncExternalStore(connection.session.subscribe, connection.session.get);
+  const isExpired = useSyncExternalStore(manager.isExpired.subscribe, manager.isExpired.get);
   const token = session?.token ?? null;
 
   useAccountQueryCache(session?.profile.id ?? null);
@@ -54,18 +53,11 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement {
     if (token) manager.resumePendingAction();
   }, [connection, manager, token]);
 
-  useEffect(
-    () =>
-      connection.rejectedToken.subscribe(() => {
-        if (manager.expireRejectedSession())
-          showToast({ tone: 'error', message: t('errors.codes.unauthorized') });
-      }),
-    [connection, manager, showToast, t],
-  );
+  useEffect(() => connection.rejectedToken.subscribe(manager.expireRejectedSession), [connection, manager]);
 
   const value = useMemo(
-    () => ({ ...manager, profile: session?.profile ?? null, token, isSignedIn: token !== null }),
-    [manager, session, token],
+    () => ({ ...manager, profile: session?.profile ?? null, token, isSignedIn: token !== null, isExpired }),
+    [manager, session, token, isExpired],
   );
 
   return (

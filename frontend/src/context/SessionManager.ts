@@ -1,4 +1,5 @@
 import type { Connection } from '@/api/connection';
+import { Store } from '@/api/Store';
 import type { Schemas } from '@/api/types';
 
 import type { AccountData } from './accountData';
@@ -8,6 +9,8 @@ import { saveSession } from './sessionStorage';
 /** The session's transitions. Every public method is bound, so that callers can destructure them. */
 export class SessionManager {
   readonly accountData = new Set<AccountData>();
+  /** True from a 401 until the next sign-in. */
+  readonly isExpired = new Store(false);
   private pendingAction: (() => void) | undefined;
   private isDeletingAccount = false;
 
@@ -30,7 +33,10 @@ export class SessionManager {
     action?.();
   };
 
-  readonly startSession = (session: Schemas['Session']): Promise<void> => this.setSession(session);
+  readonly startSession = (session: Schemas['Session']): Promise<void> => {
+    this.isExpired.set(false);
+    return this.setSession(session);
+  };
 
   /** Ignores a profile that arrives after its account has signed out. */
   readonly setProfile = async (profile: Schemas['Profile']): Promise<void> => {
@@ -63,13 +69,14 @@ export class SessionManager {
     }
   };
 
-  /** Discards the session if the server has rejected its token. Returns true when the user must be told. */
-  readonly expireRejectedSession = (): boolean => {
+  /** Discards the session if the server has rejected its token. */
+  readonly expireRejectedSession = (): void => {
     const { session, rejectedToken } = this.connection;
-    if (session.get()?.token !== rejectedToken.get()) return false;
+    if (session.get()?.token !== rejectedToken.get()) return;
     // During a deletion, a concurrent request can get its 401 before DELETE /me has answered.
-    void (this.isDeletingAccount ? this.endSession() : this.setSession(null));
-    return !this.isDeletingAccount;
+    if (this.isDeletingAccount) return void this.endSession();
+    void this.setSession(null);
+    this.isExpired.set(true);
   };
 
   private async endSession(): Promise<void> {

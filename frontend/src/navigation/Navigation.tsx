@@ -1,10 +1,12 @@
 import { createStaticNavigation, DefaultTheme, type Theme } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { colors } from '@/constants/theme';
 import { navigationRef } from '@/context/navigationRef';
+import { useServices } from '@/context/ServicesContext';
 
 import { RootStack } from './RootStack';
+import { SessionEffects } from './SessionEffects';
 
 const NAVIGATION_THEME: Theme = {
   ...DefaultTheme,
@@ -14,13 +16,25 @@ const NAVIGATION_THEME: Theme = {
 const StaticNavigation = createStaticNavigation(RootStack);
 
 export function Navigation({ onReady }: { onReady: () => void }): ReactElement {
+  const { apiUrl } = useServices();
+  const [isReady, setIsReady] = useState(false);
+  const linking = useMemo(
+    () => ({ enabled: true, prefixes: ['pitchoun://', apiUrl], config: { initialRouteName: 'Tabs' } }),
+    [apiUrl],
+  );
   return (
-    <StaticNavigation
-      ref={navigationRef}
-      theme={NAVIGATION_THEME}
-      linking={{ enabled: true, prefixes: ['pitchoun://'], config: { initialRouteName: 'Tabs' } }}
-      documentTitle={{ enabled: false }}
-      onReady={onReady}
-    />
+    <>
+      <StaticNavigation
+        ref={navigationRef}
+        theme={NAVIGATION_THEME}
+        linking={linking}
+        documentTitle={{ enabled: false }}
+        onReady={() => {
+          setIsReady(true);
+          onReady();
+        }}
+      />
+      {isReady && <SessionEffects />}
+    </>
   );
 }

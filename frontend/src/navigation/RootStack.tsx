@@ -2,12 +2,17 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { ResetPasswordScreen } from '@/features/auth/ResetPasswordScreen';
 import { SignInScreen } from '@/features/auth/SignInScreen';
 import { MatchScreen } from '@/features/matches/MatchScreen';
 import { MatchCameraScreen } from '@/features/measure/camera/CameraScreen';
 import { ResultScreen } from '@/features/measure/result/ResultScreen';
 import { SavedScreen } from '@/features/measure/saved/SavedScreen';
 import { CalibrationScreen } from '@/features/spirit-level/calibration/CalibrationScreen';
+import { InboxScreen } from '@/features/notifications/InboxScreen';
+import { CreditsScreen } from '@/features/profile/CreditsScreen';
+import { EditProfileScreen } from '@/features/profile/EditProfileScreen';
+import { PrivacyScreen } from '@/features/profile/PrivacyScreen';
 import { TeamsScreen } from '@/features/teams/TeamsScreen';
 
 import { Tabs } from './Tabs';
@@ -18,7 +23,12 @@ export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Tabs: { screen: Tabs, linking: { path: '' } },
-    SignIn: { screen: SignInScreen, linking: { path: 'sign-in' } },
+    SignIn: { screen: SignInScreen, linking: { path: 'sign-in', alias: ['referral/:referralCode'] } },
+    ResetPassword: ResetPasswordScreen,
+    EditProfile: EditProfileScreen,
+    Privacy: { screen: PrivacyScreen, linking: { path: 'privacy' } },
+    Credits: { screen: CreditsScreen, linking: { path: 'credits' } },
+    Inbox: { screen: InboxScreen, linking: { path: 'inbox' } },
     MeasureResult: ResultScreen,
     MatchCamera: MatchCameraScreen,
     Calibration: { screen: CalibrationScreen, linking: { path: 'calibration' } },

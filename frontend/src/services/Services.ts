@@ -9,6 +9,7 @@ import type { ModelRuntime } from './modelRuntime/ModelRuntime';
 import type { Network } from './network/Network';
 import type { PhotoPicker } from './photoPicker/PhotoPicker';
 import type { Transport } from './transport/Transport';
+import type { PushService } from './push/PushService';
 import type { Share } from './share/Share';
 
 /** Everything that the app takes from its environment. The entry point supplies the implementations. */
@@ -16,6 +17,7 @@ export interface Services {
   /** Base URL of the server, without a trailing slash. */
   apiUrl: string;
   network: Network;
+  push: PushService;
   accelerometer: Accelerometer;
   camera: Camera;
   photoPicker: PhotoPicker;

@@ -11,6 +11,7 @@ import { deviceMapTiles } from './mapTiles/deviceMapTiles';
 import { deviceModelRuntime } from './modelRuntime/deviceModelRuntime';
 import { deviceNetwork } from './network/deviceNetwork';
 import { devicePhotoPicker } from './photoPicker/devicePhotoPicker';
+import { createDevicePush } from './push/createDevicePush';
 import type { Services } from './Services';
 import { deviceTransport } from './transport/deviceTransport';
 import { deviceShare } from './share/deviceShare';
@@ -21,6 +22,7 @@ export function createDeviceServices(): Services {
   return {
     apiUrl: appConfigSchema.parse(Constants.expoConfig?.extra).apiUrl,
     network: deviceNetwork,
+    push: createDevicePush(),
     accelerometer: deviceAccelerometer,
     camera: deviceCamera,
     photoPicker: devicePhotoPicker,

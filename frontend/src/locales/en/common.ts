@@ -14,6 +14,12 @@ export const common = {
   hidePassword: 'Hide password',
   decrease: 'Decrease: {{label}}',
   increase: 'Increase: {{label}}',
+  discard: {
+    title: 'Leave without saving?',
+    message: 'What you entered will be lost.',
+    confirm: 'Leave',
+    cancel: 'Keep editing',
+  },
   level: 'Level',
   role: 'Role',
   levels: { beginner: 'Beginner', intermediate: 'Intermediate', confirmed: 'Confirmed', expert: 'Expert' },

@@ -1,3 +1,46 @@
 import type { auth as english } from '../en/auth';
 
-export const auth: typeof english = { signIn: 'Se connecter', createAccount: 'Créer un compte' };
+export const auth: typeof english = {
+  signIn: 'Se connecter',
+  createAccount: 'Créer un compte',
+  signUp: 'Créer mon compte',
+  signInTitle: 'Bon retour !',
+  signUpTitle: 'Entrez dans la partie',
+  mode: 'Connexion ou inscription',
+  modes: {
+    signIn: 'Connexion',
+    signUp: 'Inscription',
+  },
+  email: 'E-mail',
+  password: 'Mot de passe',
+  passwordHint: 'Au moins 8 caractères.',
+  missingPassword: 'Saisissez votre mot de passe.',
+  displayName: 'Prénom ou surnom',
+  displayNameHint: 'C’est ce que verront les autres joueurs.',
+  referralCode: 'Code de parrainage (facultatif)',
+  referred: 'On vous invite sur Pitchoun. Le code de parrainage est déjà rempli.',
+  forgotPassword: 'Mot de passe oublié ?',
+  privacyLink: 'Ce que deviennent vos données',
+  invalid: {
+    displayName: 'Entre 2 et 40 caractères.',
+    email: 'Saisissez un e-mail comme lea@example.org.',
+    password: 'Entre 8 et 128 caractères.',
+    referralCode: 'Vérifiez ce code ou laissez le champ vide.',
+    code: 'Saisissez les 6 chiffres de l’e-mail.',
+    style: '140 caractères de texte au plus.',
+  },
+  reset: {
+    title: 'Mot de passe oublié',
+    intro: 'Ça arrive aux meilleurs tireurs. Nous vous envoyons un code pour en choisir un nouveau.',
+    sendCode: 'Recevoir un code',
+    codeTitle: 'Regardez vos e-mails',
+    sent: 'Si {{email}} a un compte, un code est en route. Il est valable 10 minutes.',
+    code: 'Code à 6 chiffres',
+    newPassword: 'Nouveau mot de passe',
+    submit: 'Changer le mot de passe',
+    resend: 'Renvoyer un code',
+    resent: 'Un nouveau code est en route.',
+    changeEmail: 'Changer d’e-mail',
+    done: 'Mot de passe modifié.',
+  },
+};

@@ -16,6 +16,12 @@ export const common: typeof english = {
   hidePassword: 'Masquer le mot de passe',
   decrease: 'Diminuer : {{label}}',
   increase: 'Augmenter : {{label}}',
+  discard: {
+    title: 'Quitter sans enregistrer ?',
+    message: 'Votre saisie sera perdue.',
+    confirm: 'Quitter',
+    cancel: 'Continuer la saisie',
+  },
   level: 'Niveau',
   role: 'Rôle',
   levels: { beginner: 'Débutant', intermediate: 'Intermédiaire', confirmed: 'Confirmé', expert: 'Expert' },

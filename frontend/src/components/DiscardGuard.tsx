@@ -1,0 +1,29 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { ConfirmSheet } from './ConfirmSheet';
+
+/** Asks before the screen closes while `hasChanges` is true. */
+export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasChanges, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+  return (
+    <ConfirmSheet
+      isOpen={blockedAction !== null}
+      isDestructive
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
+      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}
