@@ -1,0 +1,8 @@
+"""Entry point for gunicorn."""
+
+from pitchoun.app import create_app
+from pitchoun.extensions import socketio
+from pitchoun.realtime.connections import poll_revoked_sessions
+
+app = create_app()
+socketio.start_background_task(poll_revoked_sessions, app)
