@@ -1,3 +1,4 @@
+import { deviceImageRenderer } from '@/services/imageRenderer/deviceImageRenderer';
 import type { Services } from '@/services/Services';
 
 import { usePreviewSettings } from './previewSettings';
@@ -30,6 +31,8 @@ export function createStandInServices(): Services {
     DatePicker: StandInDatePicker,
     mapTiles: standInMapTiles,
     files: standInFiles,
+    // Skia runs in the browser too.
+    imageRenderer: deviceImageRenderer,
     share: standInShare,
   };
 }

@@ -4,6 +4,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ResetPasswordScreen } from '@/features/auth/ResetPasswordScreen';
 import { SignInScreen } from '@/features/auth/SignInScreen';
+import { GameDetailScreen } from '@/features/games/detail/GameDetailScreen';
+import { InviteScreen } from '@/features/games/detail/InviteScreen';
+import { MyGamesScreen } from '@/features/games/mine/MyGamesScreen';
+import { EditGameScreen } from '@/features/games/organize/EditGameScreen';
+import { RepeatGameScreen } from '@/features/games/organize/RepeatGameScreen';
 import { MatchScreen } from '@/features/matches/MatchScreen';
 import { MatchCameraScreen } from '@/features/measure/camera/CameraScreen';
 import { ResultScreen } from '@/features/measure/result/ResultScreen';
@@ -29,10 +34,16 @@ export const RootStack = createNativeStackNavigator({
     Privacy: { screen: PrivacyScreen, linking: { path: 'privacy' } },
     Credits: { screen: CreditsScreen, linking: { path: 'credits' } },
     Inbox: { screen: InboxScreen, linking: { path: 'inbox' } },
-    MeasureResult: ResultScreen,
+    // From iOS 26 a swipe anywhere goes back, which would take over a pan of the photo.
+    MeasureResult: { screen: ResultScreen, options: { fullScreenGestureEnabled: false } },
     MatchCamera: MatchCameraScreen,
     Calibration: { screen: CalibrationScreen, linking: { path: 'calibration' } },
     SavedMeasurements: { screen: SavedScreen, linking: { path: 'measurements' } },
+    MyGames: { screen: MyGamesScreen, linking: { path: 'my-games' } },
+    GameDetail: { screen: GameDetailScreen, linking: { path: 'games/:gameId' } },
+    Invite: { screen: InviteScreen, linking: { path: 'invite/:inviteToken' } },
+    EditGame: EditGameScreen,
+    RepeatGame: RepeatGameScreen,
     Teams: { screen: TeamsScreen, linking: { path: 'games/:gameId/teams' } },
     Match: { screen: MatchScreen, linking: { path: 'games/:gameId/matches/:matchId' } },
   },

@@ -4,6 +4,7 @@ import type { Files } from './files/Files';
 import type { DatePicker } from './datePicker/DatePicker';
 import type { LocationService } from './location/LocationService';
 import type { ImageDecoder } from './imageDecoder/ImageDecoder';
+import type { ImageRenderer } from './imageRenderer/ImageRenderer';
 import type { MapTiles } from './mapTiles/MapTiles';
 import type { ModelRuntime } from './modelRuntime/ModelRuntime';
 import type { Network } from './network/Network';
@@ -28,5 +29,6 @@ export interface Services {
   DatePicker: DatePicker;
   mapTiles: MapTiles;
   files: Files;
+  imageRenderer: ImageRenderer;
   share: Share;
 }

@@ -7,6 +7,7 @@ import { deviceFiles } from './files/deviceFiles';
 import { DeviceDatePicker } from './datePicker/DeviceDatePicker';
 import { deviceLocation } from './location/deviceLocation';
 import { deviceImageDecoder } from './imageDecoder/deviceImageDecoder';
+import { deviceImageRenderer } from './imageRenderer/deviceImageRenderer';
 import { deviceMapTiles } from './mapTiles/deviceMapTiles';
 import { deviceModelRuntime } from './modelRuntime/deviceModelRuntime';
 import { deviceNetwork } from './network/deviceNetwork';
@@ -33,6 +34,7 @@ export function createDeviceServices(): Services {
     DatePicker: DeviceDatePicker,
     mapTiles: deviceMapTiles,
     files: deviceFiles,
+    imageRenderer: deviceImageRenderer,
     share: deviceShare,
   };
 }

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { listMeasurementIds } from './measurementKeys';
+import { listMeasurementIds } from './measurementStore';
 
 /** The ids of the measurements stored on this phone, read again each time that the screen gains focus. */
 export function useSavedMeasurementIds(): ReadonlySet<string> {

@@ -1,0 +1,18 @@
+import type { Point, Rect, Size } from '../overlay/viewTransform';
+
+export const LOUPE_DIAMETER_PT = 112;
+const MARGIN_PT = 8;
+/** A finger, and the circle beside it, hide about this much above the touch point. */
+const FINGER_CLEARANCE_PT = 56;
+
+/** The top-left corner, or the top-right one while the finger is near the left. */
+export function placeLoupe(fingerPoint: Point, viewport: Size): Rect {
+  const isFingerNearLeftCorner =
+    fingerPoint.x < viewport.width / 2 && fingerPoint.y < MARGIN_PT + LOUPE_DIAMETER_PT + FINGER_CLEARANCE_PT;
+  return {
+    x: isFingerNearLeftCorner ? viewport.width - LOUPE_DIAMETER_PT - MARGIN_PT : MARGIN_PT,
+    y: MARGIN_PT,
+    width: LOUPE_DIAMETER_PT,
+    height: LOUPE_DIAMETER_PT,
+  };
+}

@@ -1,0 +1,133 @@
+import range from 'lodash/range';
+
+import type { Circle } from '../geometry/types';
+import { computeDistance, type Point, type Rect, type Size } from './viewTransform';
+
+const EDGE_MARGIN_PT = 4;
+const LABEL_SPACING_PT = 2;
+const GAPS_PT = [5, 20, 40, 64];
+const DIRECTIONS = range(12).map((index) => ({
+  x: Math.cos((index * Math.PI) / 6),
+  y: Math.sin((index * Math.PI) / 6),
+}));
+const GRID_STEP_PT = 8;
+
+/** Costs are in points of distance between a label and its circle. */
+const COVERED_CIRCLE_COST = 70;
+const COST_PER_COVERED_PT = 6;
+const INWARD_COST = 9;
+const SIDEWAYS_COST = 3;
+
+export interface LabelRequest {
+  circle: Circle;
+  size: Size;
+}
+
+export interface LabelSurroundings {
+  viewport: Size;
+  /** Labels cover these only when there is no better position. */
+  circles: readonly Circle[];
+  /** Labels never cover these. */
+  reservedRects: readonly Rect[];
+  /** Labels prefer the side of their circle that faces away from this point, to leave the lines visible. */
+  origin: Point;
+}
+
+function clampValue(value: number, min: number, max: number): number {
+  return Math.max(min, Math.min(value, max));
+}
+
+export function findNearestPoint(rect: Rect, { x, y }: Point): Point {
+  return { x: clampValue(x, rect.x, rect.x + rect.width), y: clampValue(y, rect.y, rect.y + rect.height) };
+}
+
+function computeGap(rect: Rect, circle: Circle): number {
+  return computeDistance(findNearestPoint(rect, circle), circle) - circle.r;
+}
+
+function isOverlapping(first: Rect, second: Rect): boolean {
+  return (
+    first.x < second.x + second.width + LABEL_SPACING_PT &&
+    second.x < first.x + first.width + LABEL_SPACING_PT &&
+    first.y < second.y + second.height + LABEL_SPACING_PT &&
+    second.y < first.y + first.height + LABEL_SPACING_PT
+  );
+}
+
+function listNearbyRects({ circle, size }: LabelRequest, viewport: Size): Rect[] {
+  const maxX = viewport.width - size.width - EDGE_MARGIN_PT;
+  const maxY = viewport.height - size.height - EDGE_MARGIN_PT;
+  return GAPS_PT.flatMap((gap) =>
+    DIRECTIONS.map((direction) => {
+      const x = circle.x + direction.x * (circle.r + gap + size.width / 2) - size.width / 2;
+      const y = circle.y + direction.y * (circle.r + gap + size.height / 2) - size.height / 2;
+      return {
+        x: clampValue(x, EDGE_MARGIN_PT, maxX),
+        y: clampValue(y, EDGE_MARGIN_PT, maxY),
+        width: size.width,
+        height: size.height,
+      };
+    }),
+  );
+}
+
+function listGridRects({ width, height }: Size, viewport: Size): Rect[] {
+  const xs = range(EDGE_MARGIN_PT, viewport.width - width - EDGE_MARGIN_PT, GRID_STEP_PT);
+  const ys = range(EDGE_MARGIN_PT, viewport.height - height - EDGE_MARGIN_PT, GRID_STEP_PT);
+  return xs.flatMap((x) => ys.map((y) => ({ x, y, width, height })));
+}
+
+function computePositionCost(rect: Rect, circle: Circle, origin: Point): number {
+  const angle = Math.atan2(rect.y + rect.height / 2 - circle.y, rect.x + rect.width / 2 - circle.x);
+  const outwardAngle = Math.atan2(circle.y - origin.y, circle.x - origin.x);
+  return (
+    Math.max(0, computeGap(rect, circle)) +
+    INWARD_COST * (1 - Math.cos(angle - outwardAngle)) +
+    SIDEWAYS_COST * Math.abs(Math.cos(angle))
+  );
+}
+
+function computeCoverCost(rect: Rect, circles: readonly Circle[]): number {
+  let cost = 0;
+  for (const circle of circles) {
+    const gap = computeGap(rect, circle);
+    if (gap < 0) cost += COVERED_CIRCLE_COST - gap * COST_PER_COVERED_PT;
+  }
+  return cost;
+}
+
+function selectRect(
+  candidates: Rect[],
+  circle: Circle,
+  occupiedRects: readonly Rect[],
+  { circles, origin }: LabelSurroundings,
+): Rect | null {
+  let best: Rect | null = null;
+  let bestCost = Infinity;
+  for (const rect of candidates) {
+    const positionCost = computePositionCost(rect, circle, origin);
+    if (positionCost >= bestCost || occupiedRects.some((other) => isOverlapping(rect, other))) continue;
+    const cost = positionCost + computeCoverCost(rect, circles);
+    if (cost < bestCost) [best, bestCost] = [rect, cost];
+  }
+  return best;
+}
+
+/**
+ * Returns one rect per request, inside the viewport and clear of the others. Earlier requests get the
+ * better positions. A rect is null only when the viewport has no free area of that size.
+ */
+export function placeLabels(
+  requests: readonly LabelRequest[],
+  surroundings: LabelSurroundings,
+): (Rect | null)[] {
+  const { viewport, reservedRects } = surroundings;
+  const occupiedRects = [...reservedRects];
+  return requests.map((request) => {
+    const rect =
+      selectRect(listNearbyRects(request, viewport), request.circle, occupiedRects, surroundings) ??
+      selectRect(listGridRects(request.size, viewport), request.circle, occupiedRects, surroundings);
+    if (rect) occupiedRects.push(rect);
+    return rect;
+  });
+}
