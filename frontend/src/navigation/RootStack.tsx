@@ -22,13 +22,16 @@ import { TeamsScreen } from '@/features/teams/TeamsScreen';
 
 import { Tabs } from './Tabs';
 
+// Inferred as a readonly tuple, an inline `alias` would not match React Navigation's config type.
+const REFERRAL_PATHS: string[] = ['referral/:referralCode'];
+
 export const RootStack = createNativeStackNavigator({
   // Sheets render here, inside the navigator, so that their content can call useNavigation.
   layout: ({ children }) => <BottomSheetModalProvider>{children}</BottomSheetModalProvider>,
   screenOptions: { headerShown: false },
   screens: {
     Tabs: { screen: Tabs, linking: { path: '' } },
-    SignIn: { screen: SignInScreen, linking: { path: 'sign-in', alias: ['referral/:referralCode'] } },
+    SignIn: { screen: SignInScreen, linking: { path: 'sign-in', alias: REFERRAL_PATHS } },
     ResetPassword: ResetPasswordScreen,
     EditProfile: EditProfileScreen,
     Privacy: { screen: PrivacyScreen, linking: { path: 'privacy' } },

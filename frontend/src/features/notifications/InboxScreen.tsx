@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -71,7 +71,7 @@ function InboxContent({ inbox }: { inbox: Schemas['Inbox'] }): ReactElement {
         <EmptyState title={t('notifications.emptyTitle')} message={t('notifications.emptyMessage')}>
           <Button
             label={t('notifications.findGame')}
-            onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Games' }))}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Games' }, { pop: true })}
           />
         </EmptyState>
       )}

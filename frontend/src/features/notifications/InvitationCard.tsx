@@ -11,6 +11,7 @@ import { Icon } from '@/components/Icon';
 import { LevelDots } from '@/components/LevelDots';
 import { Text } from '@/components/Text';
 import { useToast } from '@/context/ToastContext';
+import { DateTile } from '@/features/games/card/DateTile';
 import { useDescribeStart } from '@/features/games/schedule/useDescribeStart';
 
 import { AnswerButtons } from './AnswerButtons';
@@ -25,9 +26,7 @@ export function InvitationCard({ invitation }: { invitation: Schemas['Invitation
   const name = invitation.senderName ?? t('notifications.someone');
   const title = t('notifications.titles.invitation', { name });
   const isFull = game.spotsLeft === 0;
-  const spotsLabel = isFull
-    ? t('notifications.noSpotsLeft')
-    : t('notifications.spotsLeft', { count: game.spotsLeft });
+  const spotsLabel = t('games.spotsLeft', { count: game.spotsLeft });
   const openGame = (): void => navigation.navigate('GameDetail', { gameId: game.id });
 
   return (
@@ -44,12 +43,7 @@ export function InvitationCard({ invitation }: { invitation: Schemas['Invitation
         onPress={openGame}
         className="flex-row items-center gap-3 active:opacity-60"
       >
-        <View className="min-w-16 items-center rounded-control bg-surface-muted px-2 py-1.5">
-          <Text variant="caption" color="textMuted">
-            {start.shortDay}
-          </Text>
-          <Text variant="subtitle">{start.time}</Text>
-        </View>
+        <DateTile start={start} />
         <View className="flex-1 gap-0.5">
           <Text variant="subtitle">{game.field.name}</Text>
           <View className="flex-row flex-wrap items-center gap-x-2">

@@ -22,9 +22,9 @@ export function describeGame(game: Schemas['GameCore'], context: TextContext): s
 
 function describeRecap({ playerCount, results }: Schemas['Recap'], t: TFunction): string[] {
   const joinNames = ({ playerNames }: Schemas['RecapTeam']): string =>
-    playerNames.map((name) => name ?? t('notifications.formerPlayer')).join(', ');
+    playerNames.map((name) => name ?? t('games.detail.formerPlayer')).join(', ');
   return [
-    t('notifications.playerCount', { count: playerCount }),
+    t('games.playerCount', { count: playerCount }),
     ...results.map(({ winner, loser }) =>
       t('notifications.recapResult', {
         count: winner.playerNames.length,
