@@ -18,6 +18,9 @@ import { InboxScreen } from '@/features/notifications/InboxScreen';
 import { CreditsScreen } from '@/features/profile/CreditsScreen';
 import { EditProfileScreen } from '@/features/profile/EditProfileScreen';
 import { PrivacyScreen } from '@/features/profile/PrivacyScreen';
+import { FindPlayersScreen } from '@/features/players/FindPlayersScreen';
+import { FriendsScreen } from '@/features/players/FriendsScreen';
+import { PlayerScreen } from '@/features/players/PlayerScreen';
 import { TeamsScreen } from '@/features/teams/TeamsScreen';
 
 import { Tabs } from './Tabs';
@@ -47,6 +50,9 @@ export const RootStack = createNativeStackNavigator({
     Invite: { screen: InviteScreen, linking: { path: 'invite/:inviteToken' } },
     EditGame: EditGameScreen,
     RepeatGame: RepeatGameScreen,
+    FindPlayers: { screen: FindPlayersScreen, linking: { path: 'players' } },
+    Player: { screen: PlayerScreen, linking: { path: 'players/:playerId' } },
+    Friends: { screen: FriendsScreen, linking: { path: 'friends' } },
     Teams: { screen: TeamsScreen, linking: { path: 'games/:gameId/teams' } },
     Match: { screen: MatchScreen, linking: { path: 'games/:gameId/matches/:matchId' } },
   },

@@ -1,0 +1,66 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Field } from '@/api/types';
+import { MapView } from '@/features/map/MapView';
+import type { Coordinates, MapMarker } from '@/features/map/types';
+
+import { CourtCard } from './CourtCard';
+import type { Courts } from './useCourts';
+
+function createMarker({ id, lat, lng, name }: Field): MapMarker {
+  return { id, lat, lng, accessibilityLabel: name };
+}
+
+interface CourtsMapProps {
+  courts: Courts;
+  center: Coordinates;
+  origin: Coordinates | null;
+  userPosition: Coordinates | null;
+  selectedId: string | null;
+  onSelect: (fieldId: string | null) => void;
+}
+
+/** Favorites are labelled pins; the other pitches are small markers. */
+export function CourtsMap({
+  courts,
+  center,
+  origin,
+  userPosition,
+  selectedId,
+  onSelect,
+}: CourtsMapProps): ReactElement {
+  const { favorites, suggestions } = courts;
+  const [cardHeightPt, setCardHeightPt] = useState(0);
+  const pins = useMemo(
+    () => favorites.map((field) => ({ ...createMarker(field), label: field.name })),
+    [favorites],
+  );
+  const markers = useMemo(() => suggestions.map(createMarker), [suggestions]);
+  const selectedField = [...favorites, ...suggestions].find(({ id }) => id === selectedId);
+
+  return (
+    <View className="flex-1">
+      <MapView
+        center={center}
+        userPosition={userPosition}
+        pins={pins}
+        markers={markers}
+        selectedPinId={selectedId}
+        selectedMarkerId={selectedId}
+        onSelectPin={onSelect}
+        onSelectMarker={onSelect}
+        onClearSelection={() => onSelect(null)}
+        bottomInset={selectedField ? cardHeightPt : 0}
+      />
+      {selectedField && (
+        <View
+          className="absolute inset-x-0 bottom-0 px-4 pb-3"
+          onLayout={({ nativeEvent }) => setCardHeightPt(nativeEvent.layout.height)}
+        >
+          <CourtCard key={selectedField.id} field={selectedField} origin={origin} variant="selected" />
+        </View>
+      )}
+    </View>
+  );
+}
