@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
+import { roundPosition } from '@/api/roundPosition';
 import { useProfileRefresh, useUpdateProfile } from '@/api/profile';
 import type { Schemas } from '@/api/types';
 import { useIsOffline } from '@/api/useIsOffline';
@@ -7,7 +8,6 @@ import { useSession } from '@/context/SessionContext';
 import { usePosition } from '@/features/location/usePosition';
 import { useLanguage } from '@/locales/useLanguage';
 
-import { roundPosition } from './roundPosition';
 
 /** Keeps the signed-in profile current, and gives the server the phone's language and approximate position. */
 export function ProfileSync(): ReactElement | null {
