@@ -1,1 +1,37 @@
-export const organize = {};
+export const organize = {
+  title: 'New game',
+  editTitle: 'Edit game',
+  repeatTitle: 'Next week’s game',
+  when: 'When',
+  date: 'Date',
+  otherDate: 'Choose another date',
+  time: 'Start time',
+  timeValue: 'Start time: {{time}}',
+  where: 'Where',
+  chooseField: 'Choose a field',
+  chooseFieldHint: 'A favorite, one nearby or a new address',
+  fieldValue: 'Field: {{field}}',
+  players: 'Players',
+  playersHint: {
+    singles: 'You included. Good for singles.',
+    doubles: 'You included. Good for doubles.',
+    triples: 'You included. Good for triples.',
+    uneven: 'You included. Players take turns.',
+  },
+  guests: 'Guests',
+  removeGuest: 'Remove {{name}}',
+  visibility: 'Who can see it',
+  visibilityHint: {
+    public: 'Anyone nearby can see the game and its address.',
+    friends: 'Only your friends, people you invite and those with the link.',
+  },
+  publish: 'Publish game',
+  published: 'Your game is live!',
+  offline: 'No connection. Your choices stay here until it’s back.',
+  save: 'Save changes',
+  saved: 'Changes saved.',
+  errors: {
+    fieldRequired: 'Choose where you will play.',
+    startInPast: 'That time has passed. Choose a later one.',
+  },
+};

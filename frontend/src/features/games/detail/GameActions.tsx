@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+
+import { CancelGameSheet } from './confirmSheets';
+
+interface InviteActionsProps {
+  game: Schemas['GameDetail'];
+  onShare: (() => void) | undefined;
+}
+
+export function InviteActions({ game, onShare }: InviteActionsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (!onShare) return null;
+  return (
+    <ListCard>
+      <ListRow
+        icon="share-2"
+        title={t('games.detail.shareLink')}
+        subtitle={t('games.detail.shareHint')}
+        onPress={onShare}
+      />
+      {game.permissions.canInvite && (
+        <ListRow
+          icon="user-round-plus"
+          title={t('games.detail.invitePlayers')}
+          subtitle={t('games.detail.inviteHint')}
+          onPress={() => navigation.navigate('FindPlayers', { gameId: game.id })}
+        />
+      )}
+    </ListCard>
+  );
+}
+
+export function OrganizerActions({ game }: { game: Schemas['GameDetail'] }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
+  const { id: gameId, permissions } = game;
+  return (
+    <>
+      <ListCard>
+        {permissions.canEdit && (
+          <ListRow
+            icon="pencil"
+            title={t('games.detail.edit')}
+            onPress={() => navigation.navigate('EditGame', { gameId })}
+          />
+        )}
+        <ListRow
+          icon="repeat"
+          title={t('games.detail.repeat')}
+          onPress={() => navigation.navigate('RepeatGame', { gameId })}
+        />
+        {permissions.canCancel && (
+          <ListRow
+            icon="calendar-x"
+            title={t('games.detail.cancel')}
+            titleColor="danger"
+            onPress={() => setIsCancelSheetOpen(true)}
+          />
+        )}
+      </ListCard>
+      {isCancelSheetOpen && <CancelGameSheet gameId={gameId} onClose={() => setIsCancelSheetOpen(false)} />}
+    </>
+  );
+}

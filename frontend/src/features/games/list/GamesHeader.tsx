@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { TabHeader } from '@/components/ScreenHeader';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { Text } from '@/components/Text';
+import { AreaButton } from '@/features/location/AreaButton';
+import { InboxButton } from '@/features/notifications/InboxButton';
+
+export type GamesView = 'list' | 'map';
+
+interface GamesHeaderProps {
+  view: GamesView;
+  onChangeView: (view: GamesView) => void;
+}
+
+export function GamesHeader({ view, onChangeView }: GamesHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View>
+      <TabHeader title={t('games.title')}>
+        <SegmentedControl
+          isIconOnly
+          accessibilityLabel={t('games.view.label')}
+          options={[
+            { value: 'list', label: t('games.view.list'), icon: 'list' },
+            { value: 'map', label: t('games.view.map'), icon: 'map' },
+          ]}
+          value={view}
+          onChange={onChangeView}
+        />
+        <InboxButton />
+      </TabHeader>
+      <View className="-mt-2 flex-row items-center justify-between gap-3 px-4">
+        <AreaButton />
+        <Pressable
+          role="button"
+          aria-label={t('games.mine.title')}
+          onPress={() => navigation.navigate('MyGames')}
+          className="min-h-11 flex-row items-center active:opacity-60"
+        >
+          <Text variant="bodyStrong">{t('games.mine.title')}</Text>
+          <Icon name="chevron-right" size={18} />
+        </Pressable>
+      </View>
+    </View>
+  );
+}
