@@ -1,8 +1,10 @@
 import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import { projectToScreen, type Camera } from './camera';
 import type { Point, Size } from './types';
+
+const FADE_TIMING = { duration: 150 };
 
 const CameraContext = createContext<{ camera: SharedValue<Camera>; viewport: Size } | null>(null);
 
@@ -16,6 +18,8 @@ interface MapAnchorProps extends Size {
   offsetY?: number;
   /** The zoom at which the children have their own size. Without it they never scale. */
   nativeZoom?: number;
+  /** A worklet that receives the screen point of `position`. */
+  isVisibleAt?: (screenPoint: Point) => boolean;
 }
 
 /** Keeps its children at a world position, through a transform computed on the UI thread. */
@@ -26,6 +30,7 @@ export function MapAnchor({
   offsetX = 0,
   offsetY = 0,
   nativeZoom,
+  isVisibleAt,
   children,
 }: PropsWithChildren<MapAnchorProps>): ReactElement {
   const context = use(CameraContext);
@@ -36,6 +41,7 @@ export function MapAnchor({
     const currentCamera = camera.get();
     const screenPoint = projectToScreen({ x, y }, currentCamera, viewport);
     return {
+      opacity: isVisibleAt ? withTiming(isVisibleAt(screenPoint) ? 1 : 0, FADE_TIMING) : 1,
       transform: [
         { translateX: screenPoint.x },
         { translateY: screenPoint.y },

@@ -6,6 +6,9 @@ import { IconButton } from '@/components/IconButton';
 
 import { MAX_ZOOM, MIN_ZOOM } from './camera';
 
+/** The size of the top-right corner that the buttons and their margins cover. */
+export const CONTROLS_SIZE = { width: 56, height: 162 };
+
 interface MapControlsProps {
   zoom: number;
   onZoom: (zoomDelta: number) => void;

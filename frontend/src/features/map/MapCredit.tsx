@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 
+export const CREDIT_HEIGHT_PT = 18;
 const TEXT_STYLE = { fontSize: 10, lineHeight: 14 };
 
 export function MapCredit({ bottomInset }: { bottomInset: number }): ReactElement {

@@ -5,23 +5,22 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Banner } from '@/components/Banner';
 
-import { containsPoint, createBounds, expandBounds } from './bounds';
+import { BaseMap } from './BaseMap';
+import { containsPoint } from './bounds';
 import { computeRenderBounds, fitCameraToPoints, zoomCamera } from './camera';
 import { ClusterChooser } from './ClusterChooser';
-import { computeMarkerFootprint, computePinFootprint, MARKER_PADDING_PT } from './footprints';
+import { computeMarkerFootprint, computePinFootprint } from './footprints';
 import { CameraProvider } from './MapAnchor';
 import { MapControls } from './MapControls';
 import { MapCredit } from './MapCredit';
 import { MarkerView } from './MarkerView';
 import { PinView } from './PinView';
-import { computeScale, convertKmToWorldUnits, projectCoordinates } from './projection';
-import { TileGrid } from './TileGrid';
-import { TownLabels } from './TownLabels';
+import { projectCoordinates } from './projection';
 import type { MapViewProps, Point, Size } from './types';
 import { useCameraFraming } from './useCameraFraming';
 import { useClusterLayer } from './useClusterLayer';
 import { useMapGestures } from './useMapGestures';
-import { USER_DOT_SIZE_PT, UserDot } from './UserDot';
+import { UserDot } from './UserDot';
 import { useTiles } from './useTiles';
 
 const NO_ITEMS = [] as const;
@@ -91,31 +90,7 @@ export function MapScene({
     onClearSelection?.();
   });
 
-  const { lat, lng } = center;
-  const searchCircle = useMemo(
-    () =>
-      radiusKm === undefined
-        ? undefined
-        : { ...projectCoordinates({ lat, lng }), radius: convertKmToWorldUnits(radiusKm, lat) },
-    [lat, lng, radiusKm],
-  );
   const userPoint = useMemo(() => userPosition && projectCoordinates(userPosition), [userPosition]);
-  const labelObstacles = useMemo(() => {
-    const scale = computeScale(zoom);
-    return [
-      ...pinLayer.clusters.map((cluster) => cluster.bounds),
-      ...markerLayer.clusters.map((cluster) => expandBounds(cluster.bounds, -MARKER_PADDING_PT)),
-      ...(userPoint
-        ? [
-            createBounds(
-              { x: userPoint.x * scale, y: userPoint.y * scale },
-              USER_DOT_SIZE_PT,
-              USER_DOT_SIZE_PT,
-            ),
-          ]
-        : []),
-    ];
-  }, [pinLayer.clusters, markerLayer.clusters, userPoint, zoom]);
 
   return (
     <CameraProvider value={cameraContext}>
@@ -123,8 +98,18 @@ export function MapScene({
         <View collapsable={false} className="flex-1">
           <GestureDetector gesture={tapGesture}>
             <View collapsable={false} aria-hidden className="flex-1">
-              <TileGrid tiles={tiles} searchCircle={searchCircle} />
-              <TownLabels tiles={tiles} bounds={bounds} zoom={zoom} obstacles={labelObstacles} />
+              <BaseMap
+                tiles={tiles}
+                bounds={bounds}
+                zoom={zoom}
+                viewport={viewport}
+                bottomInset={bottomInset}
+                center={center}
+                radiusKm={radiusKm}
+                userPoint={userPoint}
+                pinClusters={pinLayer.clusters}
+                markerClusters={markerLayer.clusters}
+              />
             </View>
           </GestureDetector>
           {userPoint && containsPoint(bounds, userPoint) && <UserDot position={userPoint} />}

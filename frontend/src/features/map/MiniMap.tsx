@@ -16,8 +16,6 @@ import { useViewportSize } from './useViewportSize';
 
 const ZOOM = 10;
 const PIN_SIZE_PT = 22;
-/** Towns closer than this to an edge are not labelled, since their name would be cropped. */
-const LABEL_MARGINS_PT = { horizontal: 60, vertical: 24 };
 
 function MiniMapScene({ lat, lng, viewport }: Coordinates & { viewport: Size }): ReactElement {
   const layout = useMemo(() => {
@@ -26,22 +24,24 @@ function MiniMapScene({ lat, lng, viewport }: Coordinates & { viewport: Size }):
     const { width, height } = viewport;
     return {
       center: { x, y, zoom: ZOOM },
-      tileBounds: createBounds({ x, y }, width / scale, height / scale),
-      labelBounds: createBounds(
-        { x, y },
-        (width - 2 * LABEL_MARGINS_PT.horizontal) / scale,
-        (height - 2 * LABEL_MARGINS_PT.vertical) / scale,
-      ),
+      bounds: createBounds({ x, y }, width / scale, height / scale),
+      labelArea: { visibleBounds: { left: 4, top: 4, right: width - 4, bottom: height - 4 } },
       obstacles: [createBounds({ x: x * scale, y: y * scale }, PIN_SIZE_PT, PIN_SIZE_PT)],
     };
   }, [lat, lng, viewport]);
   const camera = useSharedValue(layout.center);
-  const { tiles } = useTiles(layout.tileBounds, ZOOM);
+  const { tiles } = useTiles(layout.bounds, ZOOM);
 
   return (
     <CameraProvider value={{ camera, viewport }}>
       <TileGrid tiles={tiles} />
-      <TownLabels tiles={tiles} bounds={layout.labelBounds} zoom={ZOOM} obstacles={layout.obstacles} />
+      <TownLabels
+        tiles={tiles}
+        bounds={layout.bounds}
+        area={layout.labelArea}
+        zoom={ZOOM}
+        obstacles={layout.obstacles}
+      />
     </CameraProvider>
   );
 }

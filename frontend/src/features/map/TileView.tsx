@@ -1,11 +1,11 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { colors, mapColors } from '@/constants/theme';
 
 import { MapAnchor } from './MapAnchor';
 import { computeScale, TILE_SIZE_PT } from './projection';
-import type { LayerName, SourceTile, TileAddress } from './tileFormat';
+import { AREA_LAYER_NAMES, type LayerName, type SourceTile, type TileAddress } from './tileFormat';
 import { buildPathData, computeTileWindow, PATH_UNITS_PER_PT } from './tilePaths';
 import type { Point } from './types';
 
@@ -17,7 +17,6 @@ const VIEW_BOX = [-OVERLAP_PT, -OVERLAP_PT, VIEW_SIZE_PT, VIEW_SIZE_PT].map(conv
 const TILE_FRAME = 'M-99 -99H2199V2199H-99Z';
 /** Composites the tile as one layer, so that its edge is antialiased once and not once per path. */
 const LAYER_STYLE = { backfaceVisibility: 'hidden' } as const;
-const AREA_LAYERS = ['meadow', 'grass', 'woodland', 'forest', 'suburb', 'city'] as const;
 /** Factor of the line widths, by zoom level. */
 const WIDTH_SCALES: Record<number, number> = {
   8: 0.42,
@@ -27,8 +26,10 @@ const WIDTH_SCALES: Record<number, number> = {
   12: 1.25,
   13: 1.55,
   14: 1.9,
+  15: 2.3,
 };
 const OVERVIEW_WIDTH_SCALE = 0.35;
+const MIN_ROAD_ZOOM = 6;
 
 /** In world units. */
 export interface SearchCircle extends Point {
@@ -37,6 +38,16 @@ export interface SearchCircle extends Point {
 
 function convertToPathUnits(lengthPt: number): number {
   return lengthPt * PATH_UNITS_PER_PT;
+}
+
+interface FillProps {
+  data: string;
+  color: string;
+  opacity?: number;
+}
+
+function Fill({ data, color, opacity = 1 }: FillProps): ReactElement | null {
+  return data ? <Path d={data} fill={color} fillOpacity={opacity} fillRule="evenodd" /> : null;
 }
 
 interface StrokeProps {
@@ -67,14 +78,16 @@ function TileLayers({ address, source }: { address: TileAddress; source: SourceT
     buildPathData(source.layers.get(name) ?? [], true, tileWindow);
   const buildLines = (name: LayerName): string =>
     buildPathData(source.layers.get(name) ?? [], false, tileWindow);
-  const [roads, highways, shoreline] = [buildLines('road'), buildLines('highway'), buildRings('shoreline')];
+  const roads = address.zoom >= MIN_ROAD_ZOOM ? buildLines('road') : '';
+  const highways = buildLines('highway');
+  const shoreline = buildRings('shoreline');
   const widthScale = WIDTH_SCALES[address.zoom] ?? OVERVIEW_WIDTH_SCALE;
 
   return (
-    <G fillRule="evenodd">
-      <Path d={TILE_FRAME} fill={mapColors.land} />
-      {AREA_LAYERS.map((name) => (
-        <Path key={name} d={buildRings(name)} fill={mapColors[name]} />
+    <>
+      <Fill data={TILE_FRAME} color={mapColors.land} />
+      {AREA_LAYER_NAMES.map((name) => (
+        <Fill key={name} data={buildRings(name)} color={mapColors[name]} />
       ))}
       <Stroke data={buildLines('border')} color={mapColors.border} widthPt={1.3} dashesPt={[5, 4]} />
       <Stroke data={buildLines('river')} color={mapColors.river} widthPt={3.6 * widthScale} />
@@ -88,9 +101,9 @@ function TileLayers({ address, source }: { address: TileAddress; source: SourceT
       <Stroke data={highways} color={mapColors.highwayCasing} widthPt={4.2 * widthScale + 1.6} />
       <Stroke data={roads} color={mapColors.road} widthPt={3 * widthScale} />
       <Stroke data={highways} color={mapColors.road} widthPt={4.2 * widthScale} />
-      <Path d={TILE_FRAME + shoreline} fill={mapColors.water} />
+      <Fill data={TILE_FRAME + shoreline} color={mapColors.water} />
       <Stroke data={shoreline} color={mapColors.waterEdge} widthPt={1.3} />
-    </G>
+    </>
   );
 }
 
@@ -100,12 +113,17 @@ function SearchArea({ address, circle }: { address: TileAddress; circle: SearchC
   const x = (circle.x - address.x / 2 ** address.zoom) * pathScale;
   const y = (circle.y - address.y / 2 ** address.zoom) * pathScale;
   const radius = circle.radius * pathScale;
+  const tileSize = convertToPathUnits(TILE_SIZE_PT);
+  // At a high zoom the outline has thousands of dashes, so only the tiles near it stroke it.
+  const isOutlineNear = Math.abs(Math.hypot(x - tileSize / 2, y - tileSize / 2) - radius) < tileSize;
   const arc = `A${radius} ${radius} 0 0 1`;
   const outline = `M${x - radius} ${y}${arc} ${x + radius} ${y}${arc} ${x - radius} ${y}Z`;
   return (
     <>
-      <Path d={TILE_FRAME + outline} fillRule="evenodd" fill={colors.background} fillOpacity={0.3} />
-      <Stroke data={outline} color={mapColors.searchOutline} widthPt={1.7} dashesPt={[5, 6]} />
+      <Fill data={TILE_FRAME + outline} color={colors.background} opacity={0.18} />
+      {isOutlineNear && (
+        <Stroke data={outline} color={mapColors.searchOutline} widthPt={1.7} dashesPt={[5, 6]} />
+      )}
     </>
   );
 }
@@ -131,7 +149,7 @@ export const TileView = memo(function TileView({ zoom, x, y, source, searchCircl
       nativeZoom={zoom}
     >
       <Svg width={VIEW_SIZE_PT} height={VIEW_SIZE_PT} viewBox={VIEW_BOX} style={LAYER_STYLE}>
-        {layers ?? <Path d={TILE_FRAME} fill={mapColors.water} />}
+        {layers ?? <Fill data={TILE_FRAME} color={mapColors.water} />}
         {searchCircle && <SearchArea address={{ zoom, x, y }} circle={searchCircle} />}
       </Svg>
     </MapAnchor>

@@ -1,6 +1,7 @@
 import type { Bounds, Point } from './types';
 
 export function createBounds(center: Point, width: number, height: number): Bounds {
+  'worklet';
   return {
     left: center.x - width / 2,
     top: center.y - height / 2,
@@ -23,6 +24,7 @@ export function containsPoint(bounds: Bounds, { x, y }: Point): boolean {
 }
 
 export function intersectsBounds(first: Bounds, second: Bounds): boolean {
+  'worklet';
   return (
     first.left < second.right &&
     second.left < first.right &&

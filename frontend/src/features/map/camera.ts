@@ -5,7 +5,7 @@ import type { Bounds, Coordinates, Point, Size } from './types';
 export type Camera = { x: number; y: number; zoom: number };
 
 export const MIN_ZOOM = 4;
-export const MAX_ZOOM = 14;
+export const MAX_ZOOM = 15;
 
 /** The world tiles omit the polar rows. */
 const MIN_WORLD_Y = 0.1;

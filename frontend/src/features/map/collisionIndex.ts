@@ -3,7 +3,7 @@ import type { Bounds } from './types';
 
 const CELL_SIZE_PT = 128;
 /** Exceeds the number of cell columns at the maximum zoom. */
-const ROW_STRIDE = 2 ** 16;
+const ROW_STRIDE = 2 ** 17;
 
 function listCellKeys({ left, top, right, bottom }: Bounds): number[] {
   const keys: number[] = [];

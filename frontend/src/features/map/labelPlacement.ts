@@ -4,7 +4,7 @@ import { estimateTextWidth } from './footprints';
 import { computeScale } from './projection';
 import type { Town } from './tileFormat';
 import type { DisplayTile } from './tileLoader';
-import type { Bounds, Point } from './types';
+import type { Bounds, Point, Size } from './types';
 
 export type TownRank = 'city' | 'town' | 'village';
 
@@ -22,14 +22,13 @@ export interface TownLabel {
 /** `spacing` is the clear margin that a name needs from the names of larger towns. */
 export const LABEL_METRICS = {
   city: { fontSize: 16, height: 22, spacing: 8 },
-  town: { fontSize: 13, height: 18, spacing: 14 },
-  village: { fontSize: 12, height: 16, spacing: 16 },
+  town: { fontSize: 13, height: 18, spacing: 12 },
+  village: { fontSize: 12, height: 16, spacing: 11 },
 } as const;
 
 export const TOWN_DOT_SIZE_PT = 7;
-const DOT_GAP_PT = 5;
-/** Vertical offsets that clear the user's position, then a pin. */
-const DISPLACED_OFFSETS_PT = [26, 38, -68];
+/** Distances from a town to its name. The larger ones clear the user's dot, then a pin. */
+const GAPS_PT = [5, 19, 32, 46, 60] as const;
 const MAX_LABEL_COUNT = 48;
 
 function getTownRank(population: number): TownRank {
@@ -39,7 +38,7 @@ function getTownRank(population: number): TownRank {
 
 /** Each zoom level shows a quarter of the area, so it admits towns a quarter of the size. */
 function computeMinPopulation(zoom: number): number {
-  return 500 * 4 ** (9 - zoom) - 50;
+  return 600 * 4 ** (9 - zoom) - 50;
 }
 
 /** Lists the towns of `tiles` that lie in the world rectangle `bounds` and matter at `zoom`. */
@@ -52,16 +51,22 @@ export function selectTowns(tiles: readonly DisplayTile[], bounds: Bounds, zoom:
   );
 }
 
-function listOffsets(width: number, height: number, canDisplace: boolean): Point[] {
-  const vertical = height / 2 + DOT_GAP_PT;
-  const horizontal = width / 2 + DOT_GAP_PT;
-  return [
-    { x: 0, y: vertical },
-    { x: 0, y: -vertical },
-    { x: horizontal, y: 0 },
-    { x: -horizontal, y: 0 },
-    ...(canDisplace ? DISPLACED_OFFSETS_PT.map((y) => ({ x: 0, y })) : []),
+/** Lists the candidate offsets of a name, in order of preference. */
+function listOffsets({ width, height }: Size, hasDot: boolean, isLandmark: boolean): Point[] {
+  const listVertical = (gap: number): Point[] => [
+    { x: 0, y: height / 2 + gap },
+    { x: 0, y: -height / 2 - gap },
   ];
+  const listAround = (gap: number): Point[] => [
+    ...listVertical(gap),
+    { x: width / 2 + gap, y: 0 },
+    { x: -width / 2 - gap, y: 0 },
+    { x: width / 2, y: height / 2 + gap },
+    { x: -width / 2, y: height / 2 + gap },
+  ];
+  if (isLandmark) return GAPS_PT.flatMap(listAround);
+  // Without a dot, a name is read as centred on its town.
+  return hasDot ? listAround(GAPS_PT[0]) : GAPS_PT.slice(0, 2).flatMap(listVertical);
 }
 
 /**
@@ -85,7 +90,8 @@ export function placeLabels(towns: readonly Town[], zoom: number, obstacles: rea
 
     const hasDot = !obstacleIndex.findCollision(dotBounds);
     const width = estimateTextWidth(town.name, fontSize);
-    const placement = listOffsets(width, height, rank === 'city' || !hasDot)
+    // The largest town is the user's landmark, so its name may move the farthest.
+    const placement = listOffsets({ width, height }, hasDot, labels.length === 0)
       .map((offset) => ({
         offset,
         bounds: createBounds({ x: anchor.x + offset.x, y: anchor.y + offset.y }, width, height),

@@ -4,14 +4,24 @@ import type { Bounds, Point } from './types';
 
 /** Tile units along one side of a tile. */
 export const TILE_EXTENT = 4096;
+/** The two zoom levels that have tile files. */
+export const WORLD_ZOOM = 4;
+export const DETAIL_ZOOM = 8;
+
+/** Nested contours of the land cover, in drawing order. */
+export const AREA_LAYER_NAMES = [
+  'vegetation1',
+  'vegetation2',
+  'vegetation3',
+  'vegetation4',
+  'vegetation5',
+  'settlement1',
+  'settlement2',
+  'settlement3',
+] as const;
 
 const layerNameSchema = z.enum([
-  'meadow',
-  'grass',
-  'woodland',
-  'forest',
-  'suburb',
-  'city',
+  ...AREA_LAYER_NAMES,
   'river',
   'border',
   'railway',
@@ -23,7 +33,7 @@ const layerNameSchema = z.enum([
 const tileSchema = z.object({
   version: z.literal(1),
   // Coordinates are not validated one by one: a tile holds thousands, written by the tile builder.
-  layers: z.record(z.string(), z.array(z.custom<number[]>(Array.isArray))),
+  layers: z.partialRecord(layerNameSchema, z.array(z.custom<number[]>(Array.isArray))),
   towns: z.array(z.tuple([z.string(), z.number(), z.number(), z.number()])),
 });
 

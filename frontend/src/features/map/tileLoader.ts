@@ -12,7 +12,7 @@ export interface DisplayTile {
 export type LoadTile = (address: TileAddress) => Promise<DisplayTile>;
 
 /** More than a phone's viewport shows at the lowest detailed zoom. */
-export const MAX_CACHED_TILE_COUNT = 36;
+export const MAX_CACHED_TILE_COUNT = 24;
 
 /** Returns a loader that keeps the most recently used source tiles decoded. */
 export function createTileLoader(mapTiles: MapTiles): LoadTile {

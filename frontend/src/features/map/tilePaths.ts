@@ -1,12 +1,15 @@
 import { expandBounds, intersectsBounds } from './bounds';
 import { TILE_SIZE_PT } from './projection';
-import { TILE_EXTENT, type TileAddress, type TilePath } from './tileFormat';
+import { DETAIL_ZOOM, TILE_EXTENT, type TileAddress, type TilePath } from './tileFormat';
 import type { Bounds, Point } from './types';
 
 /** Path data is written in integers, which Hermes formats much faster than decimals. */
 export const PATH_UNITS_PER_PT = 8;
-/** In tile units. Half the builder's tile buffer, so that curves match across tile edges. */
-const MAX_CORNER_RADIUS = 64;
+/**
+ * In tile units. At most half the builder's tile buffer, so that curves match across tile edges.
+ * A unit of a world tile is 16 times longer on the ground than a unit of a detailed tile.
+ */
+const CORNER_RADII = { detail: 64, world: 8 };
 const MIN_SEGMENT_LENGTH_PT = 1.5;
 const STROKE_MARGIN_PT = 8;
 
@@ -15,6 +18,7 @@ export interface TileWindow {
   /** In tile units. */
   origin: Point;
   pointsPerTileUnit: number;
+  maxCornerRadius: number;
   /** Geometry outside these bounds cannot affect the window. */
   cullingBounds: Bounds;
 }
@@ -25,12 +29,14 @@ export function computeTileWindow(display: TileAddress, source: TileAddress): Ti
   const left = (display.x - source.x * subdivisionCount) * size;
   const top = (display.y - source.y * subdivisionCount) * size;
   const pointsPerTileUnit = TILE_SIZE_PT / size;
+  const maxCornerRadius = source.zoom === DETAIL_ZOOM ? CORNER_RADII.detail : CORNER_RADII.world;
   return {
+    maxCornerRadius,
     origin: { x: left, y: top },
     pointsPerTileUnit,
     cullingBounds: expandBounds(
       { left, top, right: left + size, bottom: top + size },
-      MAX_CORNER_RADIUS + STROKE_MARGIN_PT / pointsPerTileUnit,
+      maxCornerRadius + STROKE_MARGIN_PT / pointsPerTileUnit,
     ),
   };
 }
@@ -65,8 +71,8 @@ function cullVertices(vertices: readonly Point[], tileWindow: TileWindow): Point
 }
 
 /** The fraction of a segment that the curve at each of its ends replaces. */
-function computeCornerRatio(from: Point, to: Point): number {
-  return Math.min(0.5, MAX_CORNER_RADIUS / Math.hypot(to.x - from.x, to.y - from.y));
+function computeCornerRatio(from: Point, to: Point, tileWindow: TileWindow): number {
+  return Math.min(0.5, tileWindow.maxCornerRadius / Math.hypot(to.x - from.x, to.y - from.y));
 }
 
 function formatPath(vertices: readonly Point[], isClosed: boolean, tileWindow: TileWindow): string {
@@ -82,11 +88,11 @@ function formatPath(vertices: readonly Point[], isClosed: boolean, tileWindow: T
     const corner = formatPoint(vertex, vertex, 0);
     if (!previous || !next) return command + corner;
 
-    const entryRatio = computeCornerRatio(vertex, previous);
+    const entryRatio = computeCornerRatio(vertex, previous, tileWindow);
     // On a short segment, the previous curve already ends where this one starts.
     const isAtEntry = entryRatio === 0.5 && index > (isClosed ? 0 : 1);
     const entry = isAtEntry ? '' : command + formatPoint(vertex, previous, entryRatio);
-    return `${entry}Q${corner} ${formatPoint(vertex, next, computeCornerRatio(vertex, next))}`;
+    return `${entry}Q${corner} ${formatPoint(vertex, next, computeCornerRatio(vertex, next, tileWindow))}`;
   });
   return commands.join('') + (isClosed ? 'Z' : '');
 }

@@ -1,8 +1,5 @@
-import { formatTileKey, type TileAddress } from './tileFormat';
+import { DETAIL_ZOOM, formatTileKey, WORLD_ZOOM, type TileAddress } from './tileFormat';
 import type { Bounds } from './types';
-
-/** The zoom levels that have tile files, most detailed first. */
-const SOURCE_ZOOMS = [8, 4];
 
 /** Lists the display tiles that cover the world rectangle `bounds`, at the nearest whole zoom. */
 export function selectDisplayTiles(bounds: Bounds, cameraZoom: number): TileAddress[] {
@@ -25,7 +22,8 @@ export function findSourceAddress(
   display: TileAddress,
   hasTile: (key: string) => boolean,
 ): TileAddress | undefined {
-  return SOURCE_ZOOMS.filter((zoom) => zoom <= display.zoom)
+  return [DETAIL_ZOOM, WORLD_ZOOM]
+    .filter((zoom) => zoom <= display.zoom)
     .map((zoom) => ({
       zoom,
       x: display.x >> (display.zoom - zoom),
