@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { registerAccount } from '../support/accounts';
 import { pressShutter } from '../support/camera';
 import { captureScreen } from '../support/captureScreen';
 import { expect, setPreviewSettings, test } from '../support/fixtures';
+import { createGameWithGuests, getMatchPath, GUESTS, startMatch } from '../support/matches';
 
 const GRANTED = { cameraPermission: 'granted' } as const;
 
@@ -85,4 +87,18 @@ test('hands-free', async ({ page, openApp, t }) => {
   await setPreviewSettings(page, { tilt: { degrees: 1.2, highSideDegrees: 120 } });
   await expect(page.getByRole('timer')).toBeVisible();
   await captureScreen(page, 'camera-countdown');
+});
+
+test('camera opened from a match', async ({ page, openApp, t }) => {
+  const account = await registerAccount({ displayName: 'Léa' });
+  const match = await startMatch(account, await createGameWithGuests(account, GUESTS));
+  await openApp({ account, path: getMatchPath(match) });
+
+  await page.getByRole('button', { name: t('matches.measure') }).click();
+  await expect(page.getByText(t('camera.permission.title')).last()).toBeVisible();
+  await captureScreen(page, 'camera-match-permission');
+
+  await page.getByRole('button', { name: t('camera.allow') }).click();
+  await expect(page.getByText(t('spiritLevel.hints.level'))).toBeVisible();
+  await captureScreen(page, 'camera-match');
 });

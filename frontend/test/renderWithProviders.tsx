@@ -15,6 +15,7 @@ import { FakePush } from '../../dev/src/standIns/FakePush';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeSocket } from './FakeSocket';
 
+import { createFakeCamera } from './fakeCamera';
 import { createFakeLocation } from './fakeLocation';
 
 export { createFakeServer, FakePush };
@@ -29,6 +30,7 @@ const SAFE_AREA_METRICS = {
 
 const DEFAULT_SERVICES: Partial<Services> = {
   apiUrl: 'http://api.test',
+  camera: createFakeCamera({ permission: 'undetermined' }),
   location: createFakeLocation(),
   mapTiles: { hasTile: () => false, readTile: jest.fn() },
 };

@@ -68,7 +68,7 @@ export const LevelDial = memo(function LevelDial({ sizePt, status, bubbleOffset 
         {hasReading && (
           <G>
             <OutlinedPath d={createCirclePath(RIM_RADIUS) + TICKS_PATH} width={2} />
-            <OutlinedPath d={createCirclePath(DISTORTION_RING_RADIUS)} width={2} dashArray="0.1 9.11" />
+            <OutlinedPath d={createCirclePath(DISTORTION_RING_RADIUS)} width={1.25} dashArray="6 9.36" />
           </G>
         )}
         <OutlinedPath

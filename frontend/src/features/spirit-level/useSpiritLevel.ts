@@ -20,7 +20,7 @@ const BUBBLE_ANIMATION_MS = 120;
 /** The discrete part of the reading: the only part that causes React renders. */
 export type LevelIndication =
   | { status: 'tilted' | 'distorted'; highSide: Side }
-  | { status: Exclude<LevelStatus, 'tilted' | 'distorted'> | 'starting' | 'unavailable' };
+  | { status: Exclude<LevelStatus, 'tilted' | 'distorted'> | 'unavailable' };
 
 export interface SpiritLevel {
   indication: LevelIndication;

@@ -5,7 +5,7 @@ export const camera = {
   savedMeasurements: 'Saved measurements',
   capturing: 'Don’t move, taking the photo…',
   captureFailed: 'The photo didn’t work. Try again.',
-  allow: 'Allow the camera',
+  allow: 'Turn on the camera',
   settingsFailed: 'Open your phone’s settings, then Pitchoun, and allow the camera.',
   permission: {
     title: 'Who has the point?',

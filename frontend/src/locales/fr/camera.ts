@@ -7,7 +7,7 @@ export const camera: typeof english = {
   savedMeasurements: 'Mesures enregistrées',
   capturing: 'On ne bouge plus, photo…',
   captureFailed: 'La photo a échoué. Réessayez.',
-  allow: 'Autoriser la caméra',
+  allow: 'Activer la caméra',
   settingsFailed: 'Ouvrez les réglages du téléphone, puis Pitchoun, et autorisez la caméra.',
   permission: {
     title: 'Qui a le point ?',

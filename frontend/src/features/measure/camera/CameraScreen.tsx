@@ -1,8 +1,9 @@
 import { useIsFocused, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { MatchContext } from '../routeParams';
+import { useDetector } from '../useDetector';
 import { CameraFallback } from './CameraFallback';
 import { LiveCamera } from './LiveCamera';
 import { useCameraPermission } from './useCameraPermission';
@@ -27,6 +28,13 @@ function CameraFlow({ matchContext }: { matchContext?: MatchContext }): ReactEle
   // Another app may have released the camera by the next visit.
   if (isUnavailable && !isFocused) setIsUnavailable(false);
   const isInMatch = matchContext !== undefined;
+
+  // The models load while the player aims. If that fails, the result screen tries again and reports it.
+  const detector = useDetector();
+  useEffect(() => {
+    if (permission !== 'granted') return;
+    detector.loadModels().catch((error: unknown) => console.warn('loadModels failed during warm-up', error));
+  }, [detector, permission]);
 
   if (permission === null) return <View className="flex-1 bg-background" />;
   if (permission !== 'granted' || isUnavailable) {

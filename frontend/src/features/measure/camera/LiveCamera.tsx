@@ -98,7 +98,7 @@ export function LiveCamera({ isInMatch, onCaptured, onUnavailable }: LiveCameraP
           icon="timer"
           label={t('spiritLevel.handsFree.label')}
           isOn={handsFree.mode !== 'off'}
-          isDisabled={levelStatus === 'unavailable' && handsFree.mode === 'off'}
+          isDisabled={handsFree.mode === 'off' && (levelStatus === 'unavailable' || !canCapture)}
           onPress={handsFree.toggle}
         />
         <ShutterButton

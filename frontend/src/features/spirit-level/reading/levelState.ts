@@ -4,16 +4,18 @@ import type { AccelerometerSample, Vector3 } from '@/services/accelerometer/Acce
 
 import { findHighSide, type Side } from './highSide';
 import { computeMotionG } from './motion';
-import { updateThreshold, type Threshold, type ThresholdState } from './threshold';
+import { createThresholdState, updateThreshold, type Threshold, type ThresholdState } from './threshold';
 import { filterGravity } from './tiltFilter';
 import { computeTiltDegrees } from './vector';
 
 export const LEVEL_LIMIT_DEGREES = 3;
 export const DISTORTION_LIMIT_DEGREES = 10;
 const HISTORY_WINDOW_MS = 450;
+/** A shorter history cannot show that the phone is still. */
+const STARTUP_DURATION_MS = 200;
 
 const THRESHOLDS = {
-  level: { input: 'tiltDegrees', limit: LEVEL_LIMIT_DEGREES, margin: 0.6 },
+  level: { input: 'tiltDegrees', limit: LEVEL_LIMIT_DEGREES, margin: 0.5 },
   undistorted: { input: 'tiltDegrees', limit: DISTORTION_LIMIT_DEGREES, margin: 1 },
   facingGround: { input: 'tiltDegrees', limit: 50, margin: 3 },
   screenUp: { input: 'tiltDegrees', limit: 120, margin: 3 },
@@ -23,11 +25,12 @@ const THRESHOLDS = {
 
 type ThresholdName = keyof typeof THRESHOLDS;
 
-export type LevelStatus = 'level' | 'tilted' | 'distorted' | 'upright' | 'screenDown' | 'moving';
+export type LevelStatus = 'starting' | 'level' | 'tilted' | 'distorted' | 'upright' | 'screenDown' | 'moving';
 
 export interface LevelState {
   /** The last HISTORY_WINDOW_MS of samples, oldest first. */
   samples: AccelerometerSample[];
+  startedAtMs: number;
   timestampMs: number;
   /** Filtered. */
   gravity: Vector3;
@@ -39,15 +42,12 @@ export interface LevelState {
 function createLevelState({ gravity, timestampMs }: AccelerometerSample): LevelState {
   return {
     samples: [],
+    startedAtMs: timestampMs,
     timestampMs,
     gravity,
     tiltDegrees: computeTiltDegrees(gravity),
     highSide: 'top',
-    // One sample cannot show that the phone is still.
-    thresholds: mapValues(THRESHOLDS, (_, name) => ({
-      isWithin: name !== 'still',
-      exceededAtMs: timestampMs,
-    })),
+    thresholds: mapValues(THRESHOLDS, () => createThresholdState(true, timestampMs)),
   };
 }
 
@@ -66,6 +66,7 @@ export function updateLevelState(previousState: LevelState | null, sample: Accel
 
   return {
     samples,
+    startedAtMs: state.startedAtMs,
     timestampMs,
     gravity,
     tiltDegrees: inputs.tiltDegrees,
@@ -81,7 +82,8 @@ export function updateLevelState(previousState: LevelState | null, sample: Accel
   };
 }
 
-export function getLevelStatus({ thresholds }: LevelState): LevelStatus {
+export function getLevelStatus({ thresholds, startedAtMs, timestampMs }: LevelState): LevelStatus {
+  if (timestampMs - startedAtMs < STARTUP_DURATION_MS) return 'starting';
   if (!thresholds.unshaken.isWithin) return 'moving';
   if (!thresholds.screenUp.isWithin) return 'screenDown';
   if (!thresholds.facingGround.isWithin) return 'upright';

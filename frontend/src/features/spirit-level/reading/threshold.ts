@@ -1,5 +1,5 @@
-/** How long a value must stay within the limit, when it is inside the margin and when it is clear of it. */
-const MARGINAL_DELAY_MS = 800;
+/** How long a value must stay within the limit, and how long it must stay clear of the margin instead. */
+const MARGINAL_DELAY_MS = 1500;
 const CLEAR_DELAY_MS = 200;
 
 export interface Threshold {
@@ -9,8 +9,14 @@ export interface Threshold {
 
 export interface ThresholdState {
   isWithin: boolean;
-  /** When the value last exceeded the limit. */
-  exceededAtMs: number;
+  /** When the value last exceeded `limit`. */
+  aboveLimitAtMs: number;
+  /** When the value last exceeded `limit - margin`. */
+  aboveMarginAtMs: number;
+}
+
+export function createThresholdState(isWithin: boolean, timestampMs: number): ThresholdState {
+  return { isWithin, aboveLimitAtMs: timestampMs, aboveMarginAtMs: timestampMs };
 }
 
 /**
@@ -23,7 +29,10 @@ export function updateThreshold(
   value: number,
   timestampMs: number,
 ): ThresholdState {
-  if (value > limit) return { isWithin: false, exceededAtMs: timestampMs };
-  const delayMs = value > limit - margin ? MARGINAL_DELAY_MS : CLEAR_DELAY_MS;
-  return { ...state, isWithin: state.isWithin || timestampMs - state.exceededAtMs >= delayMs };
+  if (value > limit) return createThresholdState(false, timestampMs);
+  const aboveMarginAtMs = value > limit - margin ? timestampMs : state.aboveMarginAtMs;
+  const hasSettled =
+    timestampMs - aboveMarginAtMs >= CLEAR_DELAY_MS ||
+    timestampMs - state.aboveLimitAtMs >= MARGINAL_DELAY_MS;
+  return { ...state, isWithin: state.isWithin || hasSettled, aboveMarginAtMs };
 }
