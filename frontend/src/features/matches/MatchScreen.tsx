@@ -1,5 +1,6 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Match } from '@/api/matches';
@@ -50,11 +51,21 @@ function MatchView({ measuredEnd, ...props }: MatchViewProps): ReactElement {
   const actions = useMatchActions(props.match, props.matches);
   useMeasuredEnd(props.match, measuredEnd);
   const winnerSide = getWinnerSide(props.match);
+  useWinHaptic(winnerSide !== null);
   return winnerSide ? (
     <WinnerView {...props} actions={actions} winnerSide={winnerSide} />
   ) : (
     <ScoreboardView {...props} actions={actions} />
   );
+}
+
+/** Vibrates when the match is won on screen, not when an old result is opened. */
+function useWinHaptic(isWon: boolean): void {
+  const wasWonRef = useRef(isWon);
+  useEffect(() => {
+    if (isWon && !wasWonRef.current) void notificationAsync(NotificationFeedbackType.Success);
+    wasWonRef.current = isWon;
+  }, [isWon]);
 }
 
 function MissingMatchView({ params: { gameId, inviteToken } }: { params: MatchParams }): ReactElement {

@@ -55,7 +55,7 @@ export const matches = {
   winner: {
     title: 'Team {{side}} wins!',
     fanny: 'Fanny!',
-    fannyMessage: 'Not a single point for Team {{side}}. The next round is on them!',
+    fannyMessage: 'Team {{side}} never scored. Drinks are on them!',
     summary_one: '{{count}} end · best end +{{best}}',
     summary_other: '{{count}} ends · best end +{{best}}',
     rematch: 'Rematch',

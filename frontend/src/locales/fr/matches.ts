@@ -57,7 +57,7 @@ export const matches: typeof english = {
   winner: {
     title: 'L’équipe {{side}} gagne !',
     fanny: 'Fanny !',
-    fannyMessage: 'Pas un point pour l’équipe {{side}}. À elle de payer la tournée !',
+    fannyMessage: 'La tournée est pour l’équipe {{side}} !',
     summary_one: '{{count}} mène · meilleure mène +{{best}}',
     summary_other: '{{count}} mènes · meilleure mène +{{best}}',
     rematch: 'Revanche',

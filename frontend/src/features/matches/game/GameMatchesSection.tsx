@@ -112,7 +112,7 @@ function MatchRow({
         {isFanny(match) && <Badge tone="primary" label={t('matches.winner.fanny')} />}
         <Icon name="chevron-right" size={18} color="textMuted" />
       </View>
-      <MatchScoreLines game={game} match={match} nameLineCount={3} />
+      <MatchScoreLines game={game} match={match} />
     </Pressable>
   );
 }

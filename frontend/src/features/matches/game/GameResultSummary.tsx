@@ -16,7 +16,7 @@ export function GameResultSummary({ game }: { game: Game }): ReactElement | null
 
   return (
     <View className="gap-1 rounded-control bg-background px-3 py-2">
-      <MatchScoreLines game={game} match={latestMatch} nameLineCount={1} />
+      <MatchScoreLines game={game} match={latestMatch} isCompact />
       {matches.length > 1 && (
         <Text variant="caption" color="textMuted">
           {t('matches.section.more', { count: matches.length - 1 })}

@@ -15,12 +15,12 @@ import { usePlayerNames } from '../usePlayerNames';
 interface MatchScoreLinesProps {
   game: Game;
   match: Match;
-  /** The most lines that a team's names take. */
-  nameLineCount: number;
+  /** Truncates each team's names to one line. */
+  isCompact?: boolean;
 }
 
 /** One line per team: its letter, its players and its score. */
-export function MatchScoreLines({ game, match, nameLineCount }: MatchScoreLinesProps): ReactElement {
+export function MatchScoreLines({ game, match, isCompact = false }: MatchScoreLinesProps): ReactElement {
   const { t } = useTranslation();
   const playerNames = usePlayerNames(game, match);
   const scores = getScores(match);
@@ -41,7 +41,7 @@ export function MatchScoreLines({ game, match, nameLineCount }: MatchScoreLinesP
             <Text
               variant={hasLost ? 'body' : 'bodyStrong'}
               color={hasLost ? 'textMuted' : 'text'}
-              numberOfLines={nameLineCount}
+              numberOfLines={isCompact ? 1 : undefined}
               className="flex-1"
             >
               {playerNames[side].join(', ') || t('matches.team', { side })}

@@ -64,7 +64,7 @@ export class MatchQueue {
     try {
       let operation: Operation | undefined;
       do {
-        await this.storageTask;
+        await this.waitForStorage();
         operation = this.isSendingEnabled ? this.state.get().operations[0] : undefined;
       } while (operation && (await this.send(operation)));
     } finally {
@@ -93,9 +93,16 @@ export class MatchQueue {
   }
 
   async clear(): Promise<void> {
-    await this.storageTask;
+    await this.waitForStorage();
     this.state.set({ ...EMPTY_QUEUE, isLoaded: true, failureCount: 0 });
     await removeQueue(this.options.accountId);
+  }
+
+  /** Also waits for the writes that start in the meantime. */
+  private async waitForStorage(): Promise<void> {
+    const task = this.storageTask;
+    await task;
+    if (task !== this.storageTask) await this.waitForStorage();
   }
 
   private async load(): Promise<void> {

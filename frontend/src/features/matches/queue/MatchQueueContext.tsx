@@ -1,5 +1,6 @@
 import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { t } from 'i18next';
+import isMatch from 'lodash/isMatch';
 import memoize from 'lodash/memoize';
 import {
   createContext,
@@ -18,6 +19,7 @@ import { Store } from '@/api/Store';
 import { useApi } from '@/api/useApi';
 import { useConnectionStatus } from '@/api/useIsOffline';
 import { useAccountData } from '@/context/accountData';
+import { navigationRef } from '@/context/navigationRef';
 import { useSession } from '@/context/SessionContext';
 import { useToast } from '@/context/ToastContext';
 
@@ -29,6 +31,14 @@ import { EMPTY_QUEUE } from './queueStorage';
 const SIGNED_OUT_STATE = new Store<QueueState>({ ...EMPTY_QUEUE, isLoaded: true, failureCount: 0 });
 
 const MatchQueueContext = createContext<MatchQueue | null>(null);
+
+/** The Match screen shows the refusals of its game in a banner, which a toast would repeat. */
+function isMatchScreenOpen(gameId: string): boolean {
+  return (
+    navigationRef.isReady() &&
+    isMatch(navigationRef.getCurrentRoute() ?? {}, { name: 'Match', params: { gameId } })
+  );
+}
 
 /** Keeps the signed-in account's queue sending, whichever screen is open. */
 export function MatchQueueProvider({ children }: PropsWithChildren): ReactElement {
@@ -45,7 +55,10 @@ export function MatchQueueProvider({ children }: PropsWithChildren): ReactElemen
         new MatchQueue({
           accountId,
           api: createMatchesApi(api),
-          onRefusal: (refusal) => showToast({ tone: 'error', message: describeRefusal(refusal, t) }),
+          onRefusal: (refusal) => {
+            if (!isMatchScreenOpen(refusal.operation.gameId))
+              showToast({ tone: 'error', message: describeRefusal(refusal, t) });
+          },
           onStorageError: () => showToast({ tone: 'error', message: t('matches.pending.storageFailed') }),
           onGameSynced: (gameId) => {
             void queryClient.invalidateQueries({ queryKey: gameKeys.detail(gameId) });

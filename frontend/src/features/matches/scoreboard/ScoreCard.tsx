@@ -10,6 +10,7 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/Text';
 import { SPRING_CONFIG } from '@/constants/theme';
@@ -17,6 +18,10 @@ import { SPRING_CONFIG } from '@/constants/theme';
 import type { Side } from '../rules/scoring';
 import { SIDE_STYLES } from '../sideStyles';
 
+/** The digits grow with the screen, so that two of them fill a card. */
+const FONT_SIZE_RATIO = 0.33;
+const MAX_FONT_SIZE_PT = 148;
+const LINE_HEIGHT_RATIO = 1.2;
 const PULSE_SCALE = 1.22;
 const PULSE_RISE_MS = 110;
 
@@ -71,6 +76,7 @@ export function ScoreCard({ side, score, targetScore, playerNames, onPress }: Sc
 }
 
 function PulsingScore({ score }: { score: number }): ReactElement {
+  const fontSize = Math.min(useSafeAreaFrame().width * FONT_SIZE_RATIO, MAX_FONT_SIZE_PT);
   const scale = useSharedValue(1);
   const previousScoreRef = useRef(score);
   useEffect(() => {
@@ -84,7 +90,13 @@ function PulsingScore({ score }: { score: number }): ReactElement {
 
   return (
     <Animated.View style={pulseStyle}>
-      <Text variant="score" color="surface" maxFontSizeMultiplier={1} className="-mt-2">
+      <Text
+        variant="score"
+        color="surface"
+        maxFontSizeMultiplier={1}
+        className="-mx-2.5 -mb-1 -mt-4"
+        style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
+      >
         {score}
       </Text>
     </Animated.View>

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,7 +20,7 @@ export function VictoryScene({ isFanny }: { isFanny: boolean }): ReactElement {
   const { t } = useTranslation();
   const heightPt = useSafeAreaFrame().height * SCENE_HEIGHT_RATIO;
   return (
-    <View>
+    <View className={clsx(isFanny && 'mb-6')}>
       <VillageSquare mood="delighted" height={heightPt}>
         <G transform="translate(190 -113) rotate(-5)" {...OUTLINE} strokeWidth={3.5}>
           <Path
@@ -31,7 +32,7 @@ export function VictoryScene({ isFanny }: { isFanny: boolean }): ReactElement {
       </VillageSquare>
       <Confetti heightPt={heightPt * CONFETTI_HEIGHT_RATIO} />
       {isFanny && (
-        <View className="absolute -bottom-3 -rotate-3 self-center rounded-control border-[3px] border-text bg-primary px-5 py-0.5">
+        <View className="absolute -bottom-7 -rotate-3 self-center rounded-control border-[3px] border-text bg-primary px-5 py-0.5">
           <Text variant="display" maxFontSizeMultiplier={1}>
             {t('matches.winner.fanny')}
           </Text>

@@ -1,5 +1,5 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, type ReactElement } from 'react';
+import clsx from 'clsx';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,6 +22,9 @@ import { NextMatchButtons } from './NextMatchButtons';
 import { Podium } from './Podium';
 import { VictoryScene } from './VictoryScene';
 
+/** Past this scroll offset, text would pass under the floating buttons and the status bar. */
+const OPAQUE_HEADER_OFFSET_PT = 80;
+
 export function WinnerView({
   game,
   match,
@@ -32,13 +35,12 @@ export function WinnerView({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const bottomPaddingPt = useBottomPaddingPt();
+  const [isScrolled, setIsScrolled] = useState(false);
   const playerNames = usePlayerNames(game, match);
   const series = listSeries(matches, match.seriesId);
   const successor = findSuccessor(matches, match);
   const canContinue = game.permissions.canScore && !successor;
   const bestPoints = Math.max(...match.ends.map((end) => end.points));
-
-  useEffect(() => void notificationAsync(NotificationFeedbackType.Success), []);
 
   const footer = successor ? (
     <Button
@@ -52,9 +54,19 @@ export function WinnerView({
 
   return (
     <Screen isEdgeToEdge isScrollable={false} footer={footer}>
-      <ScrollView bounces={false} contentContainerStyle={{ paddingBottom: bottomPaddingPt }}>
+      <ScrollView
+        bounces={false}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > OPAQUE_HEADER_OFFSET_PT)}
+        scrollEventThrottle={32}
+        contentContainerStyle={{ paddingBottom: bottomPaddingPt }}
+      >
         <VictoryScene isFanny={isFanny(match)} />
         <View className="gap-3.5 px-4 pt-4">
+          <ParallelMatchTabs
+            parallelMatches={listParallelMatches(matches, match.drawId)}
+            selectedSeriesId={match.seriesId}
+            onSelect={actions.openMatch}
+          />
           <View className="gap-0.5">
             <Text
               variant="display"
@@ -78,18 +90,16 @@ export function WinnerView({
             <Badge label={t('matches.winner.summary', { count: match.ends.length, best: bestPoints })} />
           </View>
           <QueueStatus gameId={game.id} />
-          <ParallelMatchTabs
-            parallelMatches={listParallelMatches(matches, match.drawId)}
-            selectedSeriesId={match.seriesId}
-            onSelect={actions.openMatch}
-          />
           <EndsSection match={match} />
         </View>
       </ScrollView>
       <View
         pointerEvents="box-none"
-        className="absolute inset-x-4 flex-row items-start justify-between gap-3"
-        style={{ top: insets.top + 8 }}
+        className={clsx(
+          'absolute inset-x-0 top-0 flex-row items-start justify-between gap-3 px-4 pb-2',
+          isScrolled && 'bg-background',
+        )}
+        style={{ paddingTop: insets.top + 8 }}
       >
         <BackButton icon="x" />
         {canContinue && (

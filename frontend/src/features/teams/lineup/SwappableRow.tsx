@@ -25,7 +25,7 @@ export function SwappableRow({ player, swap }: { player: Player; swap: PlayerSwa
       className={clsx(
         'flex-row',
         isHighlighted && 'bg-primary-muted',
-        swap.draggedRow?.player === player && 'opacity-20',
+        swap.draggedRow?.player === player && 'opacity-0',
       )}
     >
       <GestureDetector
