@@ -16,7 +16,7 @@ from pitchoun.games import routes as game_routes
 from pitchoun.matches import routes as match_routes
 from pitchoun.media import routes as media_routes
 from pitchoun.notifications import routes as notification_routes
-from pitchoun.openapi import export_document, process_document
+from pitchoun.openapi import process_document
 from pitchoun.pages import routes as page_routes
 from pitchoun.players import routes as player_routes
 from pitchoun.realtime.handlers import init_socket_server
@@ -52,7 +52,6 @@ def create_app(settings: Settings | None = None) -> APIFlask:
         app.register_blueprint(blueprint)
     register_error_handlers(app)
     app.spec_processor(process_document)
-    app.cli.add_command(export_document)
     init_socket_server(app, settings)
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count)  # type: ignore[method-assign]
     return app

@@ -5,10 +5,11 @@ from enum import StrEnum
 from typing import cast
 
 from apiflask import APIFlask, HTTPError
-from flask import Response, current_app, jsonify
+from flask import Response, current_app, jsonify, request
 from pydantic import Field
 from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from pitchoun.schemas import Schema
 
@@ -53,7 +54,6 @@ DEFAULT_CODE_BY_STATUS = {
     401: ErrorCode.UNAUTHORIZED,
     403: ErrorCode.FORBIDDEN,
     404: ErrorCode.NOT_FOUND,
-    413: ErrorCode.PAYLOAD_TOO_LARGE,
     422: ErrorCode.VALIDATION_FAILED,
     429: ErrorCode.RATE_LIMITED,
     500: ErrorCode.INTERNAL_ERROR,
@@ -131,6 +131,12 @@ def register_error_handlers(app: APIFlask) -> None:
         return render_error(
             ConflictError(ErrorCode.CONFLICT, "request conflicts with a concurrent change")
         )
+
+    @app.errorhandler(RequestEntityTooLarge)
+    def handle_large_body(_error: RequestEntityTooLarge) -> Response:
+        field = "file" if request.mimetype == "multipart/form-data" else "body"
+        message = f"{field} must not exceed {request.max_content_length} bytes"
+        return render_error(ApiError(413, ErrorCode.PAYLOAD_TOO_LARGE, message, field))
 
     @app.errorhandler(RecursionError)
     def handle_deep_json(_error: RecursionError) -> Response:

@@ -2,13 +2,9 @@
 
 import json
 import re
-from pathlib import Path
 from typing import Any, cast
 
-import click
-from apiflask import APIFlask
 from flask import current_app
-from flask.cli import with_appcontext
 from pydantic.alias_generators import to_camel
 from pydantic.json_schema import models_json_schema
 
@@ -18,7 +14,6 @@ from pitchoun.realtime.schemas import ClientEvents, ServerEvents
 
 JsonObject = dict[str, Any]
 
-DOCUMENT_PATH = Path(__file__).parent.parent / "openapi.json"
 REFERENCE_PREFIX = "#/components/schemas/"
 ERROR_RESPONSE = {
     "description": "Error",
@@ -41,17 +36,6 @@ def process_document(generated_document: JsonObject | str) -> JsonObject:
         rf"(?<={REFERENCE_PREFIX})[\w.]+", lambda name: _shorten_name(name[0]), json.dumps(document)
     )
     return cast(JsonObject, json.loads(text))
-
-
-@click.command("export-openapi")
-@with_appcontext
-def export_document() -> None:
-    """Write openapi.json."""
-    DOCUMENT_PATH.write_text(render_document(), encoding="utf-8")
-
-
-def render_document() -> str:
-    return json.dumps(cast(APIFlask, current_app).spec, indent=2, sort_keys=True) + "\n"
 
 
 def _shorten_name(name: str) -> str:

@@ -32,12 +32,12 @@ def create_session_token(profile: Profile) -> str:
     db.session.add(session)
     db.session.flush()
     claims = {"sid": str(session.id), "exp": session.expires_at}
-    return jwt.encode(claims, get_settings().secret_key, TOKEN_ALGORITHM)
+    return jwt.encode(claims, _get_signing_key())
 
 
 def find_session(token: str) -> AuthSession | None:
     try:
-        claims = jwt.decode(token, get_settings().secret_key, algorithms=[TOKEN_ALGORITHM])
+        claims = jwt.decode(token, _get_signing_key())
     except jwt.InvalidTokenError:
         return None
     return db.session.get(AuthSession, UUID(claims["sid"]))
@@ -76,3 +76,7 @@ def get_optional_profile() -> Profile | None:
     if "Authorization" in request.headers:
         raise ApiError(401, ErrorCode.UNAUTHORIZED, "session token is invalid or revoked")
     return None
+
+
+def _get_signing_key() -> jwt.Key:
+    return jwt.Key.from_secret(get_settings().secret_key, TOKEN_ALGORITHM)

@@ -9,6 +9,7 @@ from pitchoun.fields.towns import find_surrounding_town
 from pitchoun.games import access, lifecycle
 from pitchoun.games.models import Game, Participant
 from pitchoun.games.schemas import GameState, ParticipantStatus
+from pitchoun.notifications.models import Notification
 from pitchoun.realtime.connections import disconnect_revoked_sockets
 
 ERASED_FIELD_NAME = "Pétanque"
@@ -19,6 +20,8 @@ def delete_account(profile: Profile) -> None:
     db.session.execute(select(Profile.id).where(Profile.id == profile.id).with_for_update())
     _leave_unfinished_games(profile)
     _erase_private_fields(profile)
+    friend_notifications = (Notification.actor_id == profile.id) & Notification.game_id.is_(None)
+    db.session.execute(delete(Notification).where(friend_notifications))
     db.session.execute(delete(Account).where(Account.id == profile.auth_id))
     db.session.commit()
     disconnect_revoked_sockets()
