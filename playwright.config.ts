@@ -1,9 +1,27 @@
 import { defineConfig } from '@playwright/test';
 
-import { PREVIEW_URL } from './e2e/support/environment';
+import { API_URL, PREVIEW_PORT, PREVIEW_URL, SERVER_ENVIRONMENT } from './e2e/support/environment';
 import { findChromium } from './tools/findChromium';
 
 const SCREENSHOT_PROJECT = { testDir: 'e2e/screenshots', timeout: 600_000 };
+
+const WEB_SERVERS = [
+  {
+    name: 'Preview',
+    command: `npm run build --workspace dev && serve dev/dist --single --no-clipboard --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NO_UPDATE_CHECK: '1' },
+    url: PREVIEW_URL,
+    timeout: 600_000,
+  },
+  {
+    name: 'Server',
+    command: 'tsx dev/scripts/startServer.ts',
+    env: SERVER_ENVIRONMENT,
+    url: `${API_URL}/health`,
+    timeout: 300_000,
+    gracefulShutdown: { signal: 'SIGTERM' as const, timeout: 10_000 },
+  },
+];
 
 export default defineConfig({
   fullyParallel: true,
@@ -11,6 +29,7 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
+  webServer: process.env.E2E_PREVIEW_URL ? [] : WEB_SERVERS,
   use: {
     baseURL: PREVIEW_URL,
     viewport: { width: 390, height: 844 },

@@ -11,3 +11,9 @@ textarea:focus {
 * {
   scrollbar-width: none;
 }
+
+/* Tailwind's reset would override the colour that react-native-web sets from placeholderTextColor. */
+input::placeholder,
+textarea::placeholder {
+  color: var(--placeholderTextColor);
+}

@@ -1,3 +1,4 @@
+import unionBy from 'lodash/unionBy';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -21,7 +22,7 @@ interface CourtsMapProps {
   onSelect: (fieldId: string | null) => void;
 }
 
-/** Favorites are labelled pins; the other pitches are small markers. */
+/** Favorites and the selected pitch are labelled pins; the other pitches are small markers. */
 export function CourtsMap({
   courts,
   center,
@@ -32,12 +33,19 @@ export function CourtsMap({
 }: CourtsMapProps): ReactElement {
   const { favorites, suggestions } = courts;
   const [cardHeightPt, setCardHeightPt] = useState(0);
-  const pins = useMemo(
-    () => favorites.map((field) => ({ ...createMarker(field), label: field.name })),
-    [favorites],
-  );
-  const markers = useMemo(() => suggestions.map(createMarker), [suggestions]);
   const selectedField = [...favorites, ...suggestions].find(({ id }) => id === selectedId);
+  const pins = useMemo(
+    () =>
+      unionBy(selectedField ? [selectedField] : [], favorites, 'id').map((field) => ({
+        ...createMarker(field),
+        label: field.name,
+      })),
+    [selectedField, favorites],
+  );
+  const markers = useMemo(
+    () => suggestions.filter(({ id }) => id !== selectedId).map(createMarker),
+    [suggestions, selectedId],
+  );
 
   return (
     <View className="flex-1">
@@ -47,7 +55,6 @@ export function CourtsMap({
         pins={pins}
         markers={markers}
         selectedPinId={selectedId}
-        selectedMarkerId={selectedId}
         onSelectPin={onSelect}
         onSelectMarker={onSelect}
         onClearSelection={() => onSelect(null)}

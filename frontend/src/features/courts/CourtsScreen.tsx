@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { Field } from '@/api/types';
 import { OfflineBanner } from '@/components/OfflineBanner';
+import { QueryErrorState } from '@/components/QueryErrorState';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
 import { Section } from '@/components/Section';
@@ -47,7 +48,7 @@ export function CourtsScreen(): ReactElement {
           />
         )}
       </TabHeader>
-      <View className="-mt-3 flex-row px-4">
+      <View className="-mt-2 flex-row px-4">
         <AreaButton />
       </View>
     </>
@@ -68,6 +69,16 @@ export function CourtsScreen(): ReactElement {
     );
   }
 
+  if (courts.favoritesQuery.isLoadingError) {
+    const refetch = (): unknown =>
+      Promise.all([courts.favoritesQuery.refetch(), center && courts.nearbyQuery.refetch()]);
+    return (
+      <Screen header={header}>
+        <QueryErrorState query={{ ...courts.favoritesQuery, refetch }} />
+      </Screen>
+    );
+  }
+
   const hasArea = center !== null || isLoading;
   return (
     <Screen header={header}>
@@ -77,7 +88,7 @@ export function CourtsScreen(): ReactElement {
           <FavoriteCourts courts={courts} origin={origin} />
         </Section>
       )}
-      {!hasArea && <NoAreaState />}
+      {!hasArea && <NoAreaState title={t('courts.noAreaTitle')} />}
       <AddCourtButton origin={origin} isMainAction={hasArea} />
       {hasArea && (
         <Section title={t('courts.nearby')}>

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Mascot } from '@/components/illustrations/Mascot';
-import { QueryErrorState } from '@/components/QueryErrorState';
 import { SkeletonList } from '@/components/SkeletonList';
 import { Text } from '@/components/Text';
 import type { Coordinates } from '@/features/map/types';
@@ -23,7 +22,6 @@ export function FavoriteCourts({
   const { favorites, favoritesQuery } = courts;
 
   if (favoritesQuery.isLoading) return <SkeletonList rowCount={1} />;
-  if (favoritesQuery.isLoadingError) return <QueryErrorState query={favoritesQuery} />;
   if (favorites.length === 0) {
     return (
       <Card variant="muted" className="flex-row items-center gap-3 p-3.5">

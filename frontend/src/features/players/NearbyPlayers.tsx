@@ -29,7 +29,7 @@ export function NearbyPlayers({
   if (!center && !isLoading) {
     return (
       <ScrollView contentContainerClassName="grow px-4 pb-8">
-        <NoAreaState />
+        <NoAreaState title={t('players.signedOutTitle')} />
       </ScrollView>
     );
   }

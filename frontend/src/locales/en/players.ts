@@ -5,7 +5,7 @@ export const players = {
   friends: 'Friends',
   nearby: 'Nearby',
   friend: 'Friend',
-  distance: 'about {{distanceKm}} km',
+  distance: 'about {{distanceKm}} km',
   quotedStyle: '“{{style}}”',
   anyLevel: 'Any level',
   anyRole: 'Any role',

@@ -15,6 +15,7 @@ export const courts: typeof english = {
   organizeHere: 'Organiser ici',
   organizeAt: 'Organiser ici : {{name}}',
   directionsTo: 'Itinéraire vers {{name}}',
+  noAreaTitle: 'Trouvez un terrain proche',
   noFavoritesTitle: 'Où jouez-vous ?',
   noFavoritesMessage: 'Touchez l’étoile d’un terrain pour le garder ici.',
   noNearbyMessage: 'Nous ne connaissons pas d’autre terrain par ici. Ajoutez le vôtre !',

@@ -7,7 +7,7 @@ export const players: typeof english = {
   friends: 'Amis',
   nearby: 'À proximité',
   friend: 'Ami',
-  distance: 'env. {{distanceKm}} km',
+  distance: 'env. {{distanceKm}} km',
   quotedStyle: '« {{style}} »',
   anyLevel: 'Tous niveaux',
   anyRole: 'Tous rôles',
