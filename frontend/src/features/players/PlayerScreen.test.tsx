@@ -39,13 +39,14 @@ it('shows a sent friend request', async () => {
 });
 
 it('removes a friend after a confirmation', async () => {
-  const server = renderPlayer(createPlayer({ friendshipStatus: 'friends' }));
+  const player = createPlayer({ friendshipStatus: 'friends' });
+  const server = renderPlayer(player);
   server.handle('delete', '/friends/{playerId}', () => undefined);
 
   await pressButton('Remove from my friends');
   await pressButton('Remove');
 
-  await waitFor(() => expect(server.findRequests('delete', '/friends/{playerId}')).toHaveLength(1));
+  await waitFor(() => expect(server.findRequests('delete', `/friends/${player.id}`)).toHaveLength(1));
 });
 
 it('explains a profile that the server hides', async () => {
