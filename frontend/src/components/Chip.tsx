@@ -36,7 +36,8 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
       className={clsx(
-        'min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border-2 px-3 active:opacity-60',
+        'min-h-11 min-w-11 flex-row items-center justify-center rounded-full border-2 active:opacity-60',
+        trailingIcon ? 'gap-1 pl-3 pr-2' : 'gap-1.5 px-3',
         getSelectionClass(isSelected),
       )}
     >

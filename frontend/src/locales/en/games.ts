@@ -115,6 +115,7 @@ export const games = {
     freeSpot: 'This could be you',
     signInToSee: 'Sign in to see who is playing',
     share: 'Share this game',
+    sendInvite: 'Send the invite',
     shareLink: 'Share link',
     shareHint: 'By SMS, WhatsApp or any other app',
     shareMessage: 'Pétanque at {{field}}, {{start}}. Join us: {{url}}',

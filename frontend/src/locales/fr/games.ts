@@ -123,6 +123,7 @@ export const games: typeof english = {
     freeSpot: 'Pourquoi pas vous ?',
     signInToSee: 'Connectez-vous pour voir qui joue',
     share: 'Partager cette partie',
+    sendInvite: 'Envoyer l’invitation',
     shareLink: 'Partager le lien',
     shareHint: 'Par SMS, WhatsApp ou autre',
     shareMessage: 'Pétanque ! {{start}}, {{field}}. Rejoignez-nous : {{url}}',

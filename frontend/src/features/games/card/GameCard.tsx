@@ -62,7 +62,7 @@ export const GameCard = memo(function GameCard({
       <View pointerEvents="box-none" className="min-h-11 flex-row items-center gap-2">
         <View aria-hidden pointerEvents="none" className="flex-1 flex-row flex-wrap items-center gap-x-2">
           <AvatarStack playerCount={getReservedCount(game)} names={game.playerNames} />
-          <Text variant="captionStrong" color={getSpotsColor(spotsLeft)} className="shrink">
+          <Text variant="bodyStrong" color={getSpotsColor(spotsLeft)} className="shrink">
             {spots}
           </Text>
         </View>

@@ -29,7 +29,7 @@ export function GameHeading({ game, start, distance, isMuted = false }: GameHead
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-1.5">
           <LevelDots level={game.level} />
-          <Text variant="caption" color="textMuted" className="shrink">
+          <Text color="textMuted" className="shrink">
             {[t(`common.levels.${game.level}`), ...details].join(' · ')}
           </Text>
         </View>

@@ -3,17 +3,37 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
+import { IconButton } from '@/components/IconButton';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 
 import { CancelGameSheet } from './confirmSheets';
 
-interface InviteActionsProps {
+interface ShareableGameProps {
   game: Schemas['GameDetail'];
   onShare: (() => void) | undefined;
 }
 
-export function InviteActions({ game, onShare }: InviteActionsProps): ReactElement | null {
+export function TopBarActions({ game, onShare }: ShareableGameProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      {game.permissions.canEdit && (
+        <IconButton
+          icon="pencil"
+          accessibilityLabel={t('games.detail.edit')}
+          onPress={() => navigation.navigate('EditGame', { gameId: game.id })}
+        />
+      )}
+      {onShare && (
+        <IconButton icon="share-2" accessibilityLabel={t('games.detail.share')} onPress={onShare} />
+      )}
+    </>
+  );
+}
+
+export function InviteActions({ game, onShare }: ShareableGameProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (!onShare) return null;

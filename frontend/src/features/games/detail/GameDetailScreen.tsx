@@ -7,19 +7,18 @@ import type { Schemas } from '@/api/types';
 import { useIsOffline } from '@/api/useIsOffline';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { GameMatchesSection } from '@/features/matches/game/GameMatchesSection';
 import { OpenMatchButton } from '@/features/matches/game/OpenMatchButton';
 import { GamePhotosSection } from '@/features/photos/GamePhotosSection';
 
-import { getGameStatus } from '../gameStatus';
+import { getGameStatus, getReservedCount } from '../gameStatus';
 import { useDescribeStart } from '../schedule/useDescribeStart';
 import { useNowMs } from '../schedule/useNowMs';
 import { useReserve } from '../useReserve';
 import { CancelReservationSheet } from './confirmSheets';
 import { FieldCard } from './FieldCard';
-import { InviteActions, OrganizerActions } from './GameActions';
+import { InviteActions, OrganizerActions, TopBarActions } from './GameActions';
 import { GameFallback, isGameMissing } from './GameFallback';
 import { GameTitle } from './GameTitle';
 import { HeroLayout } from './HeroLayout';
@@ -62,6 +61,10 @@ function GameDetail({ game, inviteToken, isReserving, onReserve }: GameDetailPro
   const isUpcoming = status === 'open' || status === 'full';
 
   function renderFooter(): ReactElement | null {
+    // An organizer who is still alone has no teams to draw.
+    if (permissions.canScore && shareGame && status === 'open' && getReservedCount(game) === 1) {
+      return <Button icon="send" label={t('games.detail.sendInvite')} onPress={shareGame} />;
+    }
     if (permissions.canScore) return <OpenMatchButton game={game} />;
     if (permissions.canCancelReservation && status !== 'expired') {
       return (
@@ -87,11 +90,7 @@ function GameDetail({ game, inviteToken, isReserving, onReserve }: GameDetailPro
   return (
     <HeroLayout
       title={title}
-      action={
-        shareGame && (
-          <IconButton icon="share-2" accessibilityLabel={t('games.detail.share')} onPress={shareGame} />
-        )
-      }
+      actions={<TopBarActions game={game} onShare={shareGame} />}
       footer={renderFooter()}
     >
       <GameTitle game={game} title={title} status={status} />

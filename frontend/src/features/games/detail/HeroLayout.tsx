@@ -15,11 +15,11 @@ const TOP_BAR_HEIGHT_PT = 60;
 interface HeroLayoutProps extends PropsWithChildren {
   /** Shown in the top bar once the illustration has scrolled away. */
   title: string;
-  action?: ReactNode;
+  actions: ReactNode;
   footer?: ReactNode;
 }
 
-export function HeroLayout({ title, action, footer, children }: HeroLayoutProps): ReactElement {
+export function HeroLayout({ title, actions, footer, children }: HeroLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const bottomPaddingPt = useBottomPaddingPt();
   const heroHeightPt = Math.round(useSafeAreaFrame().height * HERO_HEIGHT_RATIO);
@@ -49,11 +49,11 @@ export function HeroLayout({ title, action, footer, children }: HeroLayoutProps)
       >
         <BackButton />
         {isCollapsed && (
-          <Text variant="subtitle" numberOfLines={1} aria-hidden className="flex-1">
+          <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1} aria-hidden className="flex-1">
             {title}
           </Text>
         )}
-        {action}
+        <View className="flex-row gap-2">{actions}</View>
       </View>
     </Screen>
   );

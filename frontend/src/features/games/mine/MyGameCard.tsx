@@ -34,9 +34,13 @@ export const MyGameCard = memo(function MyGameCard({ game }: { game: Schemas['Ga
       <Card className="gap-2.5 p-3">
         <GameHeading game={game} start={start} isMuted={status === 'cancelled'} />
         <View className="flex-row flex-wrap items-center gap-2">
-          <View className="grow flex-row items-center gap-2">
+          <View className="shrink grow flex-row items-center gap-2">
             <AvatarStack playerCount={playerCount} names={game.playerNames} />
-            <Text variant="captionStrong" color={isOpen ? getSpotsColor(game.spotsLeft) : 'textMuted'}>
+            <Text
+              variant="bodyStrong"
+              className="shrink"
+              color={isOpen ? getSpotsColor(game.spotsLeft) : 'textMuted'}
+            >
               {isOpen
                 ? t('games.spotsLeft', { count: game.spotsLeft })
                 : t('games.playerCount', { count: playerCount })}

@@ -13,7 +13,7 @@ function describeGame({ localDate, localTime = '14:00', timeZone = 'Europe/Paris
 
 it.each([
   { localDate: '2027-03-27', full: 'Today, 14:00', shortDay: 'Today', pin: '14:00' },
-  { localDate: '2027-03-28', full: 'Tomorrow, 14:00', shortDay: 'Sun 28', pin: 'Sun 28' },
+  { localDate: '2027-03-28', full: 'Tomorrow, 14:00', shortDay: 'Sun 28', pin: 'Sun' },
   { localDate: '2027-04-03', full: 'Sat 3 Apr, 14:00', shortDay: '3 Apr', pin: '3 Apr' },
   { localDate: '2026-07-14', full: '14 Jul 2026, 14:00', shortDay: '14 Jul', pin: '14 Jul' },
 ])('labels a game on $localDate', ({ localDate, ...expected }) => {

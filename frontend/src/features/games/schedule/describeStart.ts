@@ -14,7 +14,7 @@ export interface StartLabels {
   full: string;
   /** Like `full`, but never relative to today, for text that is read later. */
   absolute: string;
-  /** The time for a game of today, otherwise its day. */
+  /** "18:30" for today, "Tue" within a week, otherwise "13 Apr". */
   pin: string;
 }
 
@@ -46,13 +46,16 @@ export function describeStart(
     return formatLocalDate(localDate, isThisYear ? 'shortDate' : 'dateWithYear', locale);
   }
 
-  const shortDay = getShortDay();
+  function getPinLabel(): string {
+    return isToday ? time : formatLocalDate(localDate, isWithinWeek ? 'weekday' : 'dayAndMonth', locale);
+  }
+
   return {
     isToday,
     time,
-    shortDay,
+    shortDay: getShortDay(),
     full: t('games.start', { day: getDay(), time }),
     absolute: t('games.start', { day: formatLocalDate(localDate, 'longDate', locale), time }),
-    pin: isToday ? time : shortDay,
+    pin: getPinLabel(),
   };
 }
