@@ -87,7 +87,7 @@ function createDecodedPhoto(api: SkiaApi, raster: SkImage, width: number, height
       canvas.translate(-view.centerX, -view.centerY);
       canvas.scale(width / raster.width(), height / raster.height());
       // drawImageRectOptions would ignore the mipmaps and alias.
-      canvas.drawImageOptions(raster, 0, 0, api.FilterMode.Linear, api.MipmapMode.Linear);
+      canvas.drawImageOptions(raster, 0, 0, api.FilterMode.Linear, api.MipmapMode.Nearest);
       const pixels = canvas.readPixels(0, 0, {
         width: view.width,
         height: view.height,

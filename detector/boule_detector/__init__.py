@@ -1,0 +1,1 @@
+"""Synthetic scenes, training and export of the boule and jack detector."""

@@ -1,0 +1,1 @@
+"""A ray tracer for randomized pétanque scenes with exact labels."""
