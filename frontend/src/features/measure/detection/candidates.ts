@@ -1,11 +1,11 @@
 import type { Circle } from '../geometry/types';
-import type { Candidate } from './types';
+import type { Candidate, Refinement } from './types';
 
 const DUPLICATE_CENTER_GAP_RATIO = 0.5;
 const DUPLICATE_RADIUS_RATIO = 0.55;
 
-export function computeSphereProbability(candidate: Candidate): number {
-  return candidate.bouleProbability + candidate.jackProbability;
+export function computeSphereProbability(refinement: Refinement): number {
+  return refinement.bouleProbability + refinement.jackProbability;
 }
 
 export function computeCenterGap(a: Circle, b: Circle): number {
@@ -13,7 +13,7 @@ export function computeCenterGap(a: Circle, b: Circle): number {
 }
 
 /** Circles of very different sizes are distinct, since a jack can lie in front of a boule. */
-export function isSameSphere(a: Circle, b: Circle): boolean {
+function isSameSphere(a: Circle, b: Circle): boolean {
   const largerRadius = Math.max(a.r, b.r);
   return (
     computeCenterGap(a, b) < DUPLICATE_CENTER_GAP_RATIO * largerRadius &&
@@ -21,13 +21,15 @@ export function isSameSphere(a: Circle, b: Circle): boolean {
   );
 }
 
-/** Keeps the likeliest candidate of each sphere, likeliest first. */
-export function removeDuplicates(candidates: readonly Candidate[]): Candidate[] {
-  const kept: Candidate[] = [];
-  for (const candidate of [...candidates].sort(
-    (a, b) => computeSphereProbability(b) - computeSphereProbability(a),
-  )) {
-    if (!kept.some((other) => isSameSphere(candidate, other))) kept.push(candidate);
+/** Keeps the most precise candidate of each sphere, with the best score among its duplicates. */
+export function mergeDuplicates(candidates: readonly Candidate[]): Candidate[] {
+  const merged: Candidate[] = [];
+  const computeRank = (candidate: Candidate): number =>
+    candidate.errorRatio / computeSphereProbability(candidate);
+  for (const candidate of [...candidates].sort((a, b) => computeRank(a) - computeRank(b))) {
+    const original = merged.find((other) => isSameSphere(candidate, other));
+    if (original) original.score = Math.max(original.score, candidate.score);
+    else merged.push({ ...candidate });
   }
-  return kept;
+  return merged;
 }

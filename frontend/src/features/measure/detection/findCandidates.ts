@@ -2,11 +2,11 @@ import type { DecodedPhoto } from '@/services/imageDecoder/ImageDecoder';
 import type { Model } from '@/services/modelRuntime/ModelRuntime';
 
 import type { Circle } from '../geometry/types';
-import { computeCenterGap, computeSphereProbability, removeDuplicates } from './candidates';
+import { computeCenterGap, computeSphereProbability, mergeDuplicates } from './candidates';
 import { confirmCircle, refineCircle } from './refineCircle';
 import type { Candidate, Proposal } from './types';
 
-const MIN_SCREENING_PROBABILITY = 0.1;
+const MIN_SCREENING_PROBABILITY = 0.15;
 const MIN_SNAP_PROBABILITY = 0.5;
 /** A hand-placed circle can be much smaller or larger than the sphere under it. */
 const SNAP_RADIUS_FACTORS = [1, 0.7, 1.4];
@@ -15,26 +15,22 @@ function isInsidePhoto({ x, y }: Circle, photo: DecodedPhoto): boolean {
   return x >= 0 && y >= 0 && x <= photo.width && y <= photo.height;
 }
 
-/** Screens every query with one run of the refiner, and spends two more on each distinct survivor. */
-async function refineQueries(photo: DecodedPhoto, refiner: Model, queries: Circle[]): Promise<Candidate[]> {
-  const screened: Candidate[] = [];
-  for (const query of queries) {
-    const candidate = await refineCircle(photo, refiner, query);
-    if (computeSphereProbability(candidate) >= MIN_SCREENING_PROBABILITY) screened.push(candidate);
-  }
-  const confirmed: Candidate[] = [];
-  for (const candidate of removeDuplicates(screened)) {
-    confirmed.push(await confirmCircle(photo, refiner, candidate));
-  }
-  return removeDuplicates(confirmed).filter((candidate) => isInsidePhoto(candidate, photo));
-}
-
-export function findCandidates(
+/** Screens every proposal with one run of the refiner, and spends two more on each distinct survivor. */
+export async function findCandidates(
   photo: DecodedPhoto,
   refiner: Model,
   proposals: Proposal[],
 ): Promise<Candidate[]> {
-  return refineQueries(photo, refiner, proposals);
+  const screened: Candidate[] = [];
+  for (const proposal of proposals) {
+    const candidate = { ...proposal, ...(await refineCircle(photo, refiner, proposal)) };
+    if (computeSphereProbability(candidate) >= MIN_SCREENING_PROBABILITY) screened.push(candidate);
+  }
+  const confirmed: Candidate[] = [];
+  for (const candidate of mergeDuplicates(screened)) {
+    confirmed.push({ ...candidate, ...(await confirmCircle(photo, refiner, candidate)) });
+  }
+  return mergeDuplicates(confirmed).filter((candidate) => isInsidePhoto(candidate, photo));
 }
 
 /** Returns the outline of the sphere under `approximate`, or null when there is none. */
@@ -43,8 +39,12 @@ export async function findSphereUnder(
   refiner: Model,
   approximate: Circle,
 ): Promise<Circle | null> {
-  const queries = SNAP_RADIUS_FACTORS.map((factor) => ({ ...approximate, r: approximate.r * factor }));
-  const sphere = (await refineQueries(photo, refiner, queries)).find(
+  const proposals = SNAP_RADIUS_FACTORS.map((factor) => ({
+    ...approximate,
+    r: approximate.r * factor,
+    score: 1,
+  }));
+  const sphere = (await findCandidates(photo, refiner, proposals)).find(
     (candidate) =>
       computeSphereProbability(candidate) >= MIN_SNAP_PROBABILITY &&
       computeCenterGap(candidate, approximate) <= candidate.r,

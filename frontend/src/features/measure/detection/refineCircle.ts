@@ -3,7 +3,7 @@ import type { Model } from '@/services/modelRuntime/ModelRuntime';
 
 import type { Circle } from '../geometry/types';
 import { mapViewToPhoto } from './mapViewToPhoto';
-import type { Candidate } from './types';
+import type { Refinement } from './types';
 
 // The tensor layout is defined in detector/boule_detector/networks.py.
 const CROP_SIZE = 64;
@@ -17,7 +17,7 @@ export async function refineCircle(
   refiner: Model,
   query: Circle,
   symmetry: Symmetry = { isTransposed: false, isReversed: false },
-): Promise<Candidate> {
+): Promise<Refinement> {
   const view: PhotoView = {
     width: CROP_SIZE,
     height: CROP_SIZE,
@@ -43,10 +43,10 @@ export async function refineCircle(
 }
 
 /** Refines `query` twice more, in opposite mirror images, whose errors partly cancel in the mean. */
-export async function confirmCircle(photo: DecodedPhoto, refiner: Model, query: Circle): Promise<Candidate> {
+export async function confirmCircle(photo: DecodedPhoto, refiner: Model, query: Circle): Promise<Refinement> {
   const first = await refineCircle(photo, refiner, query, { isTransposed: true, isReversed: false });
   const second = await refineCircle(photo, refiner, first, { isTransposed: true, isReversed: true });
-  const computeMean = (key: keyof Candidate): number => (first[key] + second[key]) / 2;
+  const computeMean = (key: keyof Refinement): number => (first[key] + second[key]) / 2;
   return {
     x: computeMean('x'),
     y: computeMean('y'),

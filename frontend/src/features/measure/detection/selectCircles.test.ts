@@ -7,6 +7,7 @@ const createCandidate = (x, r, overrides) => ({
   bouleProbability: 0.001,
   jackProbability: 0.001,
   errorRatio: 0.01,
+  score: 0.8,
   ...overrides,
 });
 const createBoule = (x, overrides = {}) => createCandidate(x, 50, { bouleProbability: 0.99, ...overrides });

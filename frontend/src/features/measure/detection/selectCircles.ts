@@ -1,5 +1,5 @@
 import { BOULE_DIAMETER_MM, JACK_DIAMETER_MM, MAX_BOULE_COUNT } from '../geometry/constants';
-import { computeCenterGap } from './candidates';
+import { computeCenterGap, computeSphereProbability } from './candidates';
 import type { Candidate, DetectedCircle, Detection } from './types';
 
 const MIN_REFERENCE_PROBABILITY = 0.8;
@@ -17,6 +17,30 @@ const MAX_PERSPECTIVE_DEVIATION = 0.25;
 /** A false candidate has any size, so the expected size is evidence of a true one. */
 const BACKGROUND_SIZE_LIKELIHOOD = 0.4;
 const MIN_SIZE_LIKELIHOOD = 0.002;
+
+/** A logistic regression, fitted on rendered validation photos. */
+const EVIDENCE_WEIGHTS = { refinerLogit: 0.7, locatorLogit: 1.5, logErrorRatio: -2, bias: -9.5 };
+
+function computeLogit(probability: number): number {
+  const clamped = Math.min(0.9999, Math.max(0.0001, probability));
+  return Math.log(clamped / (1 - clamped));
+}
+
+/** Rescales the probabilities: a true sphere also has a high heatmap score and a precise outline. */
+function combineEvidence(candidate: Candidate): Candidate {
+  const sphereProbability = computeSphereProbability(candidate);
+  const logit =
+    EVIDENCE_WEIGHTS.refinerLogit * computeLogit(sphereProbability) +
+    EVIDENCE_WEIGHTS.locatorLogit * computeLogit(candidate.score) +
+    EVIDENCE_WEIGHTS.logErrorRatio * Math.log(candidate.errorRatio) +
+    EVIDENCE_WEIGHTS.bias;
+  const factor = 1 / (1 + Math.exp(-logit)) / sphereProbability;
+  return {
+    ...candidate,
+    bouleProbability: candidate.bouleProbability * factor,
+    jackProbability: candidate.jackProbability * factor,
+  };
+}
 
 /** Returns how well the candidate's size fits `sizeRatio` times that of the boules near it, from 0 to 1. */
 function computeSizeLikelihood(
@@ -79,7 +103,8 @@ function selectJack(candidates: Candidate[]): DetectedCircle | null {
 
 /** Applies what every scene guarantees: one jack, at most 12 boules, and known relative sizes. */
 export function selectCircles(candidates: readonly Candidate[]): Pick<Detection, 'jack' | 'boules'> {
-  const weighed = candidates.map((candidate) => applySizeEvidence(candidate, candidates));
+  const combined = candidates.map(combineEvidence);
+  const weighed = combined.map((candidate) => applySizeEvidence(candidate, combined));
   const boules = weighed
     .filter((candidate) => candidate.bouleProbability > MIN_BOULE_PROBABILITY)
     .sort((a, b) => b.bouleProbability - a.bouleProbability)

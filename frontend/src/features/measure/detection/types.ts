@@ -8,13 +8,19 @@ export interface Detection {
   boules: DetectedCircle[];
 }
 
-/** A local maximum of the locator's heatmap, with a `score` from 0 to 1. */
-export type Proposal = Circle & { score: number };
+/** A local maximum of the locator's heatmap. */
+export interface Proposal extends Circle {
+  /** The heatmap's value, from 0 to 1. */
+  score: number;
+}
 
 /** The refiner's estimate for one circle. What the two probabilities leave is the background's. */
-export interface Candidate extends Circle {
+export interface Refinement extends Circle {
   bouleProbability: number;
   jackProbability: number;
   /** Expected error of the centre and radius, as a fraction of the radius. */
   errorRatio: number;
 }
+
+/** A refined proposal. */
+export type Candidate = Refinement & Pick<Proposal, 'score'>;
