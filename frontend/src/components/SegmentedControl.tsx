@@ -18,6 +18,8 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
   /** Shows only the icons; the labels remain for screen readers. */
   isIconOnly?: boolean;
+  /** Moves options that do not fit to a second row, for labels too long to shrink. */
+  canWrap?: boolean;
 }
 
 export function SegmentedControl<Value extends string | number>({
@@ -26,12 +28,13 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
   isIconOnly = false,
+  canWrap = false,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
     <View
       role="radiogroup"
       aria-label={accessibilityLabel}
-      className="flex-row rounded-control bg-surface-muted p-[3px]"
+      className={clsx('flex-row rounded-control bg-surface-muted p-[3px]', canWrap && 'flex-wrap')}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
