@@ -41,7 +41,7 @@ export interface TextShape extends Point {
 
 export type Shape = CircleShape | LineShape | RectShape | TextShape;
 
-export const DASH_GAP_RATIO = 1.5;
+export const DASH_GAP_RATIO = 2;
 
 export interface Bitmap {
   width: number;

@@ -89,10 +89,7 @@ function drawBitmap(
   image.dispose();
 }
 
-export function createSkiaImageRenderer(
-  api: SkiaApi,
-  loadFontData: () => Promise<SkData>,
-): ImageRenderer {
+export function createSkiaImageRenderer(api: SkiaApi, loadFontData: () => Promise<SkData>): ImageRenderer {
   let typeface: SkTypeface | null = null;
 
   return {

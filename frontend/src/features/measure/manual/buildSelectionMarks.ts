@@ -5,7 +5,7 @@ import { addOutline, type Mark } from '../overlay/buildMarks';
 import type { Rect, Size } from '../overlay/viewTransform';
 import { getHandlePoint } from './dragCircle';
 
-const HALO_GAP_PT = 12;
+const HALO_GAP_PT = 14;
 const HANDLE_RADIUS_PT = 9;
 
 /** The halo and the resize handle of the selected circle, given in viewport points. */

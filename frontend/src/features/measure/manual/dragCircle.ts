@@ -15,7 +15,7 @@ import type { CircleId, Scene } from '../scene/types';
 /** Small circles can be grabbed this far from their centre. */
 export const MIN_TOUCH_RADIUS_PT = 26;
 const HANDLE_TOUCH_RADIUS_PT = 22;
-const HANDLE_GAP_PT = 20;
+const HANDLE_GAP_PT = 24;
 /** Keeps the handle's touch area from taking over a small circle's. */
 const MIN_HANDLE_DISTANCE_PT = MIN_TOUCH_RADIUS_PT + HANDLE_TOUCH_RADIUS_PT;
 

@@ -19,7 +19,7 @@ import { layoutLabels } from './layoutLabels';
 import { MarkLayer } from './MarkLayer';
 import { PhotoImage } from './PhotoImage';
 import { StageLayers } from './StageLayers';
-import { getPromptRect, StagePrompt, type Prompt } from './StagePrompt';
+import { getPromptRect, StagePrompt } from './StagePrompt';
 import { useStageGestures, type StageEditing, type StageTap } from './useStageGestures';
 import { useStageView } from './useStageView';
 import {
@@ -45,7 +45,7 @@ interface PhotoStageProps {
   framedCircles: readonly Circle[];
   /** Set in Manual mode. */
   editing?: StageEditing;
-  prompt: Prompt | null;
+  prompt: string | null;
   onTap: (tap: StageTap) => void;
   onPhotoError: () => void;
 }
@@ -137,7 +137,7 @@ export function PhotoStage(props: PhotoStageProps): ReactElement {
           ) : null}
         </View>
       </GestureDetector>
-      {prompt && <StagePrompt {...prompt} />}
+      {prompt ? <StagePrompt message={prompt} /> : null}
       {editing && <ZoomButtons viewport={viewport} onZoom={zoomView} />}
     </>
   );

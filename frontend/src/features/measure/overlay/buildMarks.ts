@@ -1,7 +1,7 @@
 import { colors } from '@/constants/theme';
 import type { CircleShape, LineShape } from '@/services/imageRenderer/ImageRenderer';
 
-import type { Circle } from '../geometry/types';
+import type { Circle, TeamId } from '../geometry/types';
 import { listCircles } from '../scene/editScene';
 import { findMeasuredBoule, type MeasuredBoule, type SceneResult } from '../scene/measureScene';
 import { TEAM_STYLES } from '../scene/teamStyles';
@@ -13,12 +13,18 @@ import { computeDistance, projectCircle, type Point } from './viewTransform';
 export type Mark = CircleShape | LineShape;
 
 /** Every stroke lies on a wider dark one, so that it reads on pale gravel. */
-const OUTLINE_WIDTH_PT = 1.25;
+const OUTLINE_WIDTH_PT = 1;
 const RING_WIDTH_PT = 2.5;
+const TEAM_RING_WIDTH_PT = 3;
+/** The white edge that sets a team's colour off from the dark outline. */
+const TEAM_RING_EDGE_PT = 1.25;
 const HIGHLIGHT_WIDTH_PT = 4.5;
-const LINE_WIDTH_PT = 1.5;
+const LINE_WIDTH_PT = 2;
+/** Lines to further boules would only hide the ones that matter. */
+const MAX_LINE_COUNT = 6;
 const HIGHLIGHT_LINE_WIDTH_PT = 3.5;
-const DASH_PT = 6;
+const CHECK_RING_GAP_PT = 12;
+const DASH_PT = 5;
 const STATUS_COLORS = { scoring: colors.primary, tied: colors.spiritLevelAmber };
 
 export function addOutline(mark: Mark): Mark[] {
@@ -57,7 +63,7 @@ function buildScoringRadius(jack: Circle, [scorer, ...others]: Circle[]): Mark[]
     kind: 'circle',
     r,
     strokeColor: colors.surface,
-    strokeWidth: 1.25,
+    strokeWidth: LINE_WIDTH_PT,
     dashLength: DASH_PT,
   });
 }
@@ -68,39 +74,60 @@ function buildLeader({ circle, rect }: DistanceLabel): Mark[] {
   // The label is a capsule: the leader ends on its axis, where the label hides it.
   const axis = { x: rect.x + rect.height / 2, y: center.y, width: rect.width - rect.height, height: 0 };
   const to = findNearestPoint(axis, circle);
-  const from = moveToward(circle, to, circle.r);
+  const from = moveToward(circle, to, circle.r - RING_WIDTH_PT);
   return [{ kind: 'line', from, to, strokeColor: colors.cameraBackground, strokeWidth: 3 }];
 }
 
-function buildRings(circle: Circle, id: CircleId, color: string, result: SceneResult | null): Mark[] {
-  const status = findMeasuredBoule(result, id)?.status;
-  const ring = createRing(circle, color, RING_WIDTH_PT);
-  const outerCircle = { ...circle, r: circle.r + RING_WIDTH_PT + OUTLINE_WIDTH_PT };
-  if (id === result?.circleToCheck) {
-    const checkRing = createRing({ ...circle, r: circle.r + 8 }, colors.spiritLevelAmber, HIGHLIGHT_WIDTH_PT);
-    return [...addOutline({ ...checkRing, dashLength: DASH_PT }), ...addOutline(ring)];
-  }
-  if (!status) return addOutline(ring);
+function buildRing(circle: Circle, team: TeamId | null): Mark[] {
+  if (!team) return addOutline(createRing(circle, colors.surface, RING_WIDTH_PT));
+  const ring = createRing(circle, colors.surface, TEAM_RING_WIDTH_PT + 2 * TEAM_RING_EDGE_PT);
   return [
-    ...addOutline(createRing(outerCircle, STATUS_COLORS[status], HIGHLIGHT_WIDTH_PT)),
     ...addOutline(ring),
+    { ...ring, strokeColor: colors[TEAM_STYLES[team].color], strokeWidth: TEAM_RING_WIDTH_PT },
   ];
+}
+
+function buildHighlight(
+  circle: Circle,
+  id: CircleId,
+  team: TeamId | null,
+  result: SceneResult | null,
+): Mark[] {
+  if (id === result?.circleToCheck) {
+    const checkRing = createRing(
+      { ...circle, r: circle.r + CHECK_RING_GAP_PT },
+      colors.spiritLevelAmber,
+      HIGHLIGHT_WIDTH_PT,
+    );
+    return addOutline({ ...checkRing, dashLength: DASH_PT });
+  }
+  const status = findMeasuredBoule(result, id)?.status;
+  if (!status) return [];
+  const ringWidth = team ? TEAM_RING_WIDTH_PT + 2 * TEAM_RING_EDGE_PT : RING_WIDTH_PT;
+  const outerCircle = { ...circle, r: circle.r + ringWidth + OUTLINE_WIDTH_PT };
+  return addOutline(createRing(outerCircle, STATUS_COLORS[status], HIGHLIGHT_WIDTH_PT));
 }
 
 /** The lines and rings over the photo, in viewport points and in drawing order. */
 export function buildMarks({ scene, result, view }: OverlayInput, labels: readonly DistanceLabel[]): Mark[] {
-  const rings = listCircles(scene).flatMap(({ id, circle }) => {
-    const team = id === 'jack' ? null : scene.boules[id]?.team;
-    const color = team ? colors[TEAM_STYLES[team].color] : colors.surface;
-    return buildRings(projectCircle(circle, view), id, color, result);
-  });
+  // Reversed, so that the jack's ring lies over that of a boule which touches it.
+  const rings = listCircles(scene)
+    .reverse()
+    .flatMap(({ id, circle }) => {
+      const team = id === 'jack' ? null : (scene.boules[id]?.team ?? null);
+      const projected = projectCircle(circle, view);
+      return [...buildHighlight(projected, id, team, result), ...buildRing(projected, team)];
+    });
   if (!result || !scene.jack) return rings;
 
   const jack = projectCircle(scene.jack, view);
   const boules = result.boules.map((boule) => ({ ...projectCircle(boule, view), status: boule.status }));
   return [
     ...(boules[0]?.status === 'scoring' ? buildScoringRadius(jack, boules) : []),
-    ...[...boules].reverse().flatMap((boule) => buildDistanceLine(jack, boule, boule.status)),
+    ...boules
+      .slice(0, MAX_LINE_COUNT)
+      .reverse()
+      .flatMap((boule) => buildDistanceLine(jack, boule, boule.status)),
     ...labels.flatMap(buildLeader),
     ...rings,
   ];

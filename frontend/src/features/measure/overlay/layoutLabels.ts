@@ -20,7 +20,7 @@ const CHARACTER_WIDTH_PT = 11;
 const HORIZONTAL_PADDING_PT = 15;
 /** With less viewport area than this per label, labels omit the unit. */
 const MIN_AREA_PER_FULL_LABEL_PT2 = 17_000;
-const RING_CLEARANCE_PT = 3;
+const RING_CLEARANCE_PT = 5;
 const FILL_COLORS = { scoring: 'primary', tied: 'spiritLevelAmber' } as const;
 
 export interface OverlayInput {

@@ -5,12 +5,12 @@ import { computeDistance, type Point, type Rect, type Size } from './viewTransfo
 
 const EDGE_MARGIN_PT = 4;
 const LABEL_SPACING_PT = 2;
-const GAPS_PT = [5, 20, 40, 64];
+const GAPS_PT = [4, 18, 38, 62];
 const DIRECTIONS = range(12).map((index) => ({
   x: Math.cos((index * Math.PI) / 6),
   y: Math.sin((index * Math.PI) / 6),
 }));
-const GRID_STEP_PT = 8;
+const GRID_STEP = { width: 12, height: 12 };
 
 /** Costs are in points of distance between a label and its circle. */
 const COVERED_CIRCLE_COST = 70;
@@ -71,9 +71,9 @@ function listNearbyRects({ circle, size }: LabelRequest, viewport: Size): Rect[]
   );
 }
 
-function listGridRects({ width, height }: Size, viewport: Size): Rect[] {
-  const xs = range(EDGE_MARGIN_PT, viewport.width - width - EDGE_MARGIN_PT, GRID_STEP_PT);
-  const ys = range(EDGE_MARGIN_PT, viewport.height - height - EDGE_MARGIN_PT, GRID_STEP_PT);
+function listGridRects({ width, height }: Size, viewport: Size, step: Size): Rect[] {
+  const xs = range(EDGE_MARGIN_PT, viewport.width - width - EDGE_MARGIN_PT, step.width);
+  const ys = range(EDGE_MARGIN_PT, viewport.height - height - EDGE_MARGIN_PT, step.height);
   return xs.flatMap((x) => ys.map((y) => ({ x, y, width, height })));
 }
 
@@ -113,21 +113,43 @@ function selectRect(
   return best;
 }
 
+/** Places the labels in order. Each one takes the best rect of the first candidate list that has a free one. */
+function placeInOrder(
+  requests: readonly LabelRequest[],
+  surroundings: LabelSurroundings,
+  candidateListers: ((request: LabelRequest) => Rect[])[],
+): (Rect | null)[] {
+  const occupiedRects = [...surroundings.reservedRects];
+  return requests.map((request) => {
+    for (const listCandidates of candidateListers) {
+      const rect = selectRect(listCandidates(request), request.circle, occupiedRects, surroundings);
+      if (!rect) continue;
+      occupiedRects.push(rect);
+      return rect;
+    }
+    return null;
+  });
+}
+
 /**
  * Returns one rect per request, inside the viewport and clear of the others. Earlier requests get the
- * better positions. A rect is null only when the viewport has no free area of that size.
+ * better positions. A rect is null only when the viewport cannot hold that many labels.
  */
 export function placeLabels(
   requests: readonly LabelRequest[],
   surroundings: LabelSurroundings,
 ): (Rect | null)[] {
-  const { viewport, reservedRects } = surroundings;
-  const occupiedRects = [...reservedRects];
-  return requests.map((request) => {
-    const rect =
-      selectRect(listNearbyRects(request, viewport), request.circle, occupiedRects, surroundings) ??
-      selectRect(listGridRects(request.size, viewport), request.circle, occupiedRects, surroundings);
-    if (rect) occupiedRects.push(rect);
-    return rect;
-  });
+  const { viewport } = surroundings;
+  const rects = placeInOrder(requests, surroundings, [
+    (request) => listNearbyRects(request, viewport),
+    ({ size }) => listGridRects(size, viewport, GRID_STEP),
+  ]);
+  if (!rects.includes(null)) return rects;
+
+  // Free placement has fragmented a small viewport. Aligned cells waste no area.
+  const cellSize = {
+    width: Math.max(...requests.map(({ size }) => size.width)) + LABEL_SPACING_PT,
+    height: Math.max(...requests.map(({ size }) => size.height)) + LABEL_SPACING_PT,
+  };
+  return placeInOrder(requests, surroundings, [({ size }) => listGridRects(size, viewport, cellSize)]);
 }

@@ -40,7 +40,7 @@ export function AnalysingView({ photoUri }: { photoUri: string }): ReactElement 
   const heightPt = usePanelHeightPt(TYPICAL_BOULE_COUNT);
   return (
     <Screen header={<ScreenHeader title={t('measure.title')} />} isScrollable={false}>
-      <StageFrame>
+      <StageFrame photoUri={photoUri}>
         {(viewport) => (
           <>
             <PhotoImage

@@ -38,7 +38,7 @@ export function BouleRow({ boule, isFocused, onToggleFocus, onAssignTeam }: Boul
   return (
     <View
       role="listitem"
-      className={clsx('flex-row items-center gap-2 py-[3px]', boule.rank > 1 && 'border-t border-border')}
+      className={clsx('flex-row items-center gap-2 py-0.5', boule.rank > 1 && 'border-t border-border')}
     >
       <Pressable
         role="button"

@@ -12,7 +12,6 @@ import { ManualPanel } from '../manual/ManualPanel';
 import { useManualMode } from '../manual/useManualMode';
 import { PhotoStage } from '../overlay/PhotoStage';
 import { StageFrame } from '../overlay/StageFrame';
-import type { Prompt } from '../overlay/StagePrompt';
 import type { MatchContext } from '../routeParams';
 import { assignTeam, confirmCircle, getCircle } from '../scene/editScene';
 import { measureScene } from '../scene/measureScene';
@@ -77,12 +76,7 @@ export function MeasurementEditor({ source, matchContext }: MeasurementEditorPro
     history.applyEdit((current) => assignTeam(current, bouleIndex, team));
   }
 
-  function getPrompt(): Prompt | null {
-    if (isManualMode)
-      return manualMode.tool && describePrompt(t, manualMode.tool, scene, source.isModelUnavailable);
-    return photoUri ? null : { icon: 'image-off', message: t('measure.photoLost') };
-  }
-
+  const prompt = manualMode.tool && describePrompt(t, manualMode.tool, scene, source.isModelUnavailable);
   const header = isManualMode ? (
     <ScreenHeader title={t('measure.manual.title')}>
       <IconButton
@@ -102,7 +96,7 @@ export function MeasurementEditor({ source, matchContext }: MeasurementEditorPro
 
   return (
     <Screen header={header} isScrollable={false}>
-      <StageFrame>
+      <StageFrame photoUri={photoUri}>
         {(viewport) => (
           <PhotoStage
             viewport={viewport}
@@ -112,7 +106,7 @@ export function MeasurementEditor({ source, matchContext }: MeasurementEditorPro
             result={result}
             framedCircles={manualFrame ?? listFramedCircles(scene, focusedId)}
             editing={isManualMode ? manualMode : undefined}
-            prompt={getPrompt()}
+            prompt={isManualMode ? prompt : null}
             onTap={isManualMode ? manualMode.handleTap : ({ circleId }) => toggleFocus(circleId)}
             onPhotoError={() => setPhotoUri(null)}
           />

@@ -2,7 +2,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Banner } from '@/components/Banner';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
 
 import type { PhotoSize, TeamId } from '../geometry/types';
 import { Loupe } from '../manual/Loupe';
@@ -17,7 +18,7 @@ import { TeamLegend } from './TeamLegend';
 import { usePanelHeightPt } from './usePanelHeightPt';
 import { VerdictSummary } from './VerdictSummary';
 
-const CHECK_LOUPE_DIAMETER_PT = 104;
+const CHECK_LOUPE_DIAMETER_PT = 96;
 
 interface ResultPanelProps extends PropsWithChildren {
   scene: Scene;
@@ -36,7 +37,7 @@ export function ResultPanel(props: ResultPanelProps): ReactElement {
     props;
   const { t } = useTranslation();
   const heightPt = usePanelHeightPt(result.boules.length);
-  const caveats = describeCaveats(t, result).join(' ');
+  const caveats = [...(photoUri ? [] : [t('measure.photoLost')]), ...describeCaveats(t, result)].join(' ');
   const circleToCheck = result.circleToCheck === null ? null : getCircle(scene, result.circleToCheck);
   const loupe =
     circleToCheck && photoUri ? (
@@ -50,9 +51,18 @@ export function ResultPanel(props: ResultPanelProps): ReactElement {
 
   return (
     <Panel heightPt={heightPt}>
-      <ScrollView className="flex-1" contentContainerClassName="gap-1.5 px-4 pb-1 pt-3.5" persistentScrollbar>
+      <View className="px-4 pb-1 pt-3.5">
         <VerdictSummary {...describeVerdict(t, result)} leading={loupe} />
-        {caveats ? <Banner icon="ruler" message={caveats} /> : null}
+      </View>
+      <ScrollView className="flex-1" contentContainerClassName="gap-1.5 px-4 pb-1" persistentScrollbar>
+        {caveats ? (
+          <View className="flex-row items-center gap-2 rounded-small bg-warning-muted px-2.5 py-1">
+            <Icon name="info" size={16} color="warning" />
+            <Text variant="captionStrong" color="warning" className="flex-1">
+              {caveats}
+            </Text>
+          </View>
+        ) : null}
         {teamNames && <TeamLegend teamNames={teamNames} />}
         <View role="list">
           {result.boules.map((boule) => (

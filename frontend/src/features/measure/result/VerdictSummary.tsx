@@ -26,7 +26,9 @@ export function VerdictSummary({
         <Text variant="title" role="heading" color={color} maxFontSizeMultiplier={1.2}>
           {headline}
         </Text>
-        <Text color="textMuted">{detail}</Text>
+        <Text color="textMuted" maxFontSizeMultiplier={1.2}>
+          {detail}
+        </Text>
       </View>
     </View>
   );

@@ -3,8 +3,8 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useBottomPaddingPt } from '@/components/Screen';
 
 const MAX_HEIGHT_RATIO = 0.5;
-const SUMMARY_AND_BUTTONS_HEIGHT_PT = 180;
-const ROW_HEIGHT_PT = 51;
+const SUMMARY_AND_BUTTONS_HEIGHT_PT = 184;
+const ROW_HEIGHT_PT = 49;
 /** A short list leaves room for a caveat. */
 const MIN_ROW_COUNT = 3;
 

@@ -50,14 +50,14 @@ function describePoints(t: TFunction, { team, count, doubtfulIndices, isAtLeast 
   if (doubtfulIndices.length > 0) {
     return t('measure.verdict.doubtfulPoints', { team, min: count - doubtfulIndices.length, max: count });
   }
-  return t(isAtLeast ? 'measure.verdict.minimumPoints' : 'measure.verdict.points', { team, points: count });
+  return t(isAtLeast ? 'measure.verdict.minimumPoints' : 'measure.verdict.points', { team, count });
 }
 
-function describeMargin(t: TFunction, { verdict: { marginMm, tie } }: SceneResult): string {
+function describeMargin(t: TFunction, { verdict: { marginMm, tie, points } }: SceneResult): string {
   if (marginMm === null) return t('measure.verdict.onlyBoule');
-  return t(tie ? 'measure.verdict.tieMargin' : 'measure.verdict.margin', {
-    margin: formatMargin(t, marginMm),
-  });
+  const margin = formatMargin(t, marginMm);
+  if (tie) return t('measure.verdict.tieMargin', { margin });
+  return t(points ? 'measure.verdict.margin' : 'measure.verdict.shortMargin', { margin });
 }
 
 export function describeVerdict(t: TFunction, result: SceneResult): VerdictDescription {
