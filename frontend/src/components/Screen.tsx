@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { use, type PropsWithChildren, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,6 +20,7 @@ interface ScreenProps extends PropsWithChildren {
   isScrollable?: boolean;
   /** True when `children` draw under the status bar. */
   isEdgeToEdge?: boolean;
+  scrollRef?: Ref<ScrollView>;
 }
 
 export function Screen({
@@ -27,6 +28,7 @@ export function Screen({
   footer,
   isScrollable = true,
   isEdgeToEdge = false,
+  scrollRef,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -36,7 +38,12 @@ export function Screen({
       <View className="flex-1" style={{ paddingTop: isEdgeToEdge ? 0 : insets.top }}>
         {header}
         {isScrollable ? (
-          <ScrollView className="flex-1" contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
+          <ScrollView
+            ref={scrollRef}
+            className="flex-1"
+            contentContainerClassName="grow"
+            keyboardShouldPersistTaps="handled"
+          >
             <View
               className="grow gap-4 px-4 pt-1"
               style={{ paddingBottom: footer ? GUTTER_PT : bottomPaddingPt }}

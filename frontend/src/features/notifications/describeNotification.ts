@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Schemas } from '@/api/types';
-import { describeStart } from '@/features/games/schedule/describeStart';
+import { createStartDescriber } from '@/features/games/schedule/describeStart';
 import { formatLocalDate } from '@/features/games/schedule/formatWallClock';
 import { toLocalDate } from '@/features/games/schedule/wallClock';
 
@@ -17,7 +17,7 @@ export interface TextContext {
 }
 
 export function describeGame(game: Schemas['GameCore'], context: TextContext): string {
-  return `${describeStart(game, context).full} · ${game.field.name}`;
+  return `${createStartDescriber(context)(game).full} · ${game.field.name}`;
 }
 
 function describeRecap({ playerCount, results }: Schemas['Recap'], t: TFunction): string[] {

@@ -3,7 +3,6 @@ export const games = {
   today: 'Today',
   shortToday: 'Today',
   tomorrow: 'Tomorrow',
-  start: '{{day}}, {{time}}',
   spotsLeft_zero: 'No spots left',
   spotsLeft_one: '{{count}} spot left',
   spotsLeft_other: '{{count}} spots left',

@@ -5,7 +5,6 @@ export const games: typeof english = {
   today: 'Aujourd’hui',
   shortToday: 'Auj.',
   tomorrow: 'Demain',
-  start: '{{day}}, {{time}}',
   spotsLeft_zero: 'Plus de place',
   spotsLeft_one: '{{count}} place libre',
   spotsLeft_other: '{{count}} places libres',

@@ -35,6 +35,7 @@ export function GameDetailScreen({
   if (!query.data || isGameMissing(query)) return <GameFallback query={query} />;
   return (
     <GameDetail
+      key={gameId}
       game={query.data}
       inviteToken={inviteToken}
       isReserving={pendingGameIds.includes(gameId)}

@@ -17,6 +17,7 @@ import { GameForm } from './GameForm';
 import { SubmitFooter } from './SubmitFooter';
 import { useFormSourceGame } from './useFormSourceGame';
 import { useGameForm } from './useGameForm';
+import { useScrollToError } from './useScrollToError';
 
 export function EditGameScreen({ route }: StaticScreenProps<{ gameId: string }>): ReactElement {
   const { game, query } = useFormSourceGame(route.params.gameId);
@@ -29,6 +30,7 @@ function EditGameForm({ game }: { game: Schemas['GameDetail'] }): ReactElement {
   const showToast = useToast();
   const { requireSignIn } = useSession();
   const form = useGameForm(createEditDraft(game));
+  const scrollRef = useScrollToError(form.errors);
   const { mutate: updateGame, isPending, isSuccess } = useUpdateGame();
 
   // Leaving in an effect lets DiscardGuard be disabled first.
@@ -50,6 +52,7 @@ function EditGameForm({ game }: { game: Schemas['GameDetail'] }): ReactElement {
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<ScreenHeader title={t('organize.editTitle')} />}
       footer={
         <SubmitFooter

@@ -11,6 +11,7 @@ import { GameForm } from './GameForm';
 import { PublishFooter } from './PublishFooter';
 import { useDefaultDraft } from './useDefaultDraft';
 import { useGameForm } from './useGameForm';
+import { useScrollToError } from './useScrollToError';
 
 type OrganizeParams = { fieldId?: string } | undefined;
 
@@ -18,6 +19,7 @@ export function OrganizeScreen({ route }: StaticScreenProps<OrganizeParams>): Re
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useGameForm(useDefaultDraft());
+  const scrollRef = useScrollToError(form.errors);
   const { updateDraft, resetDraft } = form;
 
   // The draft may hold a private field, which the next account must not see.
@@ -39,6 +41,7 @@ export function OrganizeScreen({ route }: StaticScreenProps<OrganizeParams>): Re
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<TabHeader title={t('organize.title')} />}
       footer={<PublishFooter form={form} onPublished={handlePublished} />}
     >

@@ -14,6 +14,7 @@ import { GameForm } from './GameForm';
 import { PublishFooter } from './PublishFooter';
 import { useFormSourceGame } from './useFormSourceGame';
 import { useGameForm } from './useGameForm';
+import { useScrollToError } from './useScrollToError';
 
 export function RepeatGameScreen({ route }: StaticScreenProps<{ gameId: string }>): ReactElement {
   const { game, query } = useFormSourceGame(route.params.gameId);
@@ -25,6 +26,7 @@ function RepeatGameForm({ game }: { game: Schemas['GameDetail'] }): ReactElement
   const navigation = useNavigation();
   const [defaults] = useState(() => createRepeatDraft(game, Date.now(), randomUUID));
   const form = useGameForm(defaults);
+  const scrollRef = useScrollToError(form.errors);
   const [publishedGameId, setPublishedGameId] = useState<string | null>(null);
 
   // Leaving in an effect lets DiscardGuard be disabled first.
@@ -34,6 +36,7 @@ function RepeatGameForm({ game }: { game: Schemas['GameDetail'] }): ReactElement
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<ScreenHeader title={t('organize.repeatTitle')} />}
       footer={<PublishFooter form={form} onPublished={setPublishedGameId} />}
     >

@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -37,11 +38,9 @@ export function useGameForm(defaults: GameDraft): GameFormState {
 
   const updateDraft = useCallback((change: Partial<GameDraft>) => {
     setChanges((previous) => ({ ...previous, ...change }));
-    setErrors(({ start, field, maxPlayers }) => ({
-      start: change.localDate ? undefined : start,
-      field: change.field ? undefined : field,
-      maxPlayers: change.maxPlayers ? undefined : maxPlayers,
-    }));
+    if (change.localDate) setErrors((previous) => omit(previous, 'start'));
+    if (change.field) setErrors((previous) => omit(previous, 'field'));
+    if (change.maxPlayers) setErrors((previous) => omit(previous, 'maxPlayers'));
   }, []);
 
   const resetDraft = useCallback(() => {

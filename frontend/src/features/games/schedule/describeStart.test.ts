@@ -1,14 +1,12 @@
 import i18next from 'i18next';
 
-import { describeStart } from './describeStart';
+import { createStartDescriber } from './describeStart';
 
 const NOW_MS = Date.parse('2027-03-27T10:00:00Z');
 
 function describeGame({ localDate, localTime = '14:00', timeZone = 'Europe/Paris', locale = 'en-GB' }) {
-  return describeStart(
-    { localDate, localTime, field: { timeZone } },
-    { nowMs: NOW_MS, locale, t: i18next.getFixedT(locale) },
-  );
+  const describeStart = createStartDescriber({ nowMs: NOW_MS, locale, t: i18next.getFixedT(locale) });
+  return describeStart({ localDate, localTime, field: { timeZone } });
 }
 
 it.each([

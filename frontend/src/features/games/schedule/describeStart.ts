@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
+import memoize from 'lodash/memoize';
 
-import { formatLocalDate, formatLocalTime } from './formatWallClock';
+import { formatLocalDate, formatLocalTime, type DateFormat } from './formatWallClock';
 import { addDays, getWallClock, type WallClock } from './wallClock';
 
 const DAYS_PER_WEEK = 7;
@@ -18,44 +19,63 @@ export interface StartLabels {
   pin: string;
 }
 
+export type DescribeStart = (game: WallClock & { field: { timeZone: string } }) => StartLabels;
+
 interface LabelContext {
   nowMs: number;
   locale: string;
   t: TFunction;
 }
 
-export function describeStart(
-  { localDate, localTime, field }: WallClock & { field: { timeZone: string } },
-  { nowMs, locale, t }: LabelContext,
-): StartLabels {
-  const today = getWallClock(nowMs, field.timeZone).localDate;
-  const isToday = localDate === today;
+interface DayLabels {
+  isToday: boolean;
+  short: string;
+  full: string;
+  absolute: string;
+  pin: string;
+}
+
+function describeDay(localDate: string, today: string, { locale, t }: LabelContext): DayLabels {
+  const format = (name: DateFormat): string => formatLocalDate(localDate, name, locale);
+  const absolute = format('longDate');
+  if (localDate === today) {
+    const short = t('games.shortToday');
+    return { isToday: true, short, full: t('games.today'), absolute, pin: short };
+  }
+
+  const isThisYear = localDate.slice(0, 4) === today.slice(0, 4);
+  const full =
+    localDate === addDays(today, 1) ? t('games.tomorrow') : format(isThisYear ? 'shortDate' : 'dateWithYear');
   const isWithinWeek = localDate > today && localDate < addDays(today, DAYS_PER_WEEK);
-  const time = formatLocalTime(localTime, locale);
-
-  function getShortDay(): string {
-    if (isToday) return t('games.shortToday');
-    if (!isWithinWeek) return formatLocalDate(localDate, 'dayAndMonth', locale);
-    return `${formatLocalDate(localDate, 'weekday', locale)} ${formatLocalDate(localDate, 'dayOfMonth', locale)}`;
-  }
-
-  function getDay(): string {
-    if (isToday) return t('games.today');
-    if (localDate === addDays(today, 1)) return t('games.tomorrow');
-    const isThisYear = localDate.slice(0, 4) === today.slice(0, 4);
-    return formatLocalDate(localDate, isThisYear ? 'shortDate' : 'dateWithYear', locale);
-  }
-
-  function getPinLabel(): string {
-    return isToday ? time : formatLocalDate(localDate, isWithinWeek ? 'weekday' : 'dayAndMonth', locale);
-  }
-
+  const pin = format(isWithinWeek ? 'weekday' : 'dayAndMonth');
   return {
-    isToday,
-    time,
-    shortDay: getShortDay(),
-    full: t('games.start', { day: getDay(), time }),
-    absolute: t('games.start', { day: formatLocalDate(localDate, 'longDate', locale), time }),
-    pin: getPinLabel(),
+    isToday: false,
+    short: isWithinWeek ? `${pin} ${format('dayOfMonth')}` : pin,
+    full,
+    absolute,
+    pin,
+  };
+}
+
+/** The result formats each distinct day and time once: Intl is slow on Hermes, and a map has 1,000 pins. */
+export function createStartDescriber(context: LabelContext): DescribeStart {
+  const getToday = memoize((timeZone: string) => getWallClock(context.nowMs, timeZone).localDate);
+  const getTime = memoize((localTime: string) => formatLocalTime(localTime, context.locale));
+  const getDay = memoize(
+    (localDate: string, today: string) => describeDay(localDate, today, context),
+    (localDate, today) => `${localDate} ${today}`,
+  );
+
+  return ({ localDate, localTime, field }) => {
+    const day = getDay(localDate, getToday(field.timeZone));
+    const time = getTime(localTime);
+    return {
+      isToday: day.isToday,
+      time,
+      shortDay: day.short,
+      full: `${day.full}, ${time}`,
+      absolute: `${day.absolute}, ${time}`,
+      pin: day.isToday ? time : day.pin,
+    };
   };
 }

@@ -1,13 +1,13 @@
-import { useCallback } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeStart, type StartLabels } from './describeStart';
+import { createStartDescriber, type DescribeStart } from './describeStart';
 import { useNowMs } from './useNowMs';
 
-/** Returns `describeStart`, bound to the current time and language. */
-export function useDescribeStart(): (game: Parameters<typeof describeStart>[0]) => StartLabels {
+/** Returns `describeStart`, which labels a game's start for the current time and language. */
+export function useDescribeStart(): DescribeStart {
   const { t, i18n } = useTranslation();
   const nowMs = useNowMs();
   const locale = i18n.language;
-  return useCallback((game) => describeStart(game, { nowMs, locale, t }), [nowMs, locale, t]);
+  return useMemo(() => createStartDescriber({ nowMs, locale, t }), [nowMs, locale, t]);
 }
