@@ -114,3 +114,13 @@ test('parallel matches are one tap from the game', async ({ page, t, openApp }) 
   await expect(page.getByRole('tab', { name: /^Match 2/ })).toHaveAttribute('aria-selected', 'true');
   await expectScore(page, t, 0, 4);
 });
+
+test('an absent player stays unticked after a restart', async ({ page, openApp }) => {
+  await openTeams(openApp, GUESTS.slice(0, 2));
+  await page.getByRole('checkbox', { name: /^Karim/ }).click();
+  await page.waitForFunction(() => /"data":\["[^"]+"\]/.test(localStorage.getItem('pitchoun.queryCache')));
+
+  await page.reload();
+
+  await expect(page.getByRole('checkbox', { name: /^Karim/ })).not.toBeChecked();
+});

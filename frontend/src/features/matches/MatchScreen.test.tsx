@@ -178,7 +178,7 @@ describe('the queue and the session', () => {
     await addEnd('2 points for Team A');
 
     await act(() => getSession().signOut());
-    await screen.findByText('Live. The score updates after each end.');
+    await screen.findByLabelText('Team A: 0, Lea');
 
     expect(await AsyncStorage.getItem(getQueueKey(profile.id))).toBeNull();
   });

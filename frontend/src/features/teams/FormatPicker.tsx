@@ -15,6 +15,7 @@ export function FormatPicker(props: FormatPickerProps): ReactElement {
   return (
     <SegmentedControl
       {...props}
+      canWrap
       accessibilityLabel={t('teams.format')}
       options={FORMATS.map((format) => ({ value: format, label: t(`teams.formats.${format}`) }))}
     />

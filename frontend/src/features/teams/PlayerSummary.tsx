@@ -24,9 +24,7 @@ export function PlayerSummary({ player, caption }: { player: Player; caption?: s
     <View className="min-h-14 flex-1 flex-row items-center gap-2.5 py-1.5">
       <Avatar name={player.name} />
       <View className="flex-1">
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {player.name}
-        </Text>
+        <Text variant="bodyStrong">{player.name}</Text>
         <Text variant="caption" color="textMuted">
           {caption ?? t(`common.roles.${player.role}`)}
         </Text>

@@ -24,7 +24,7 @@ export const teams = {
   balanced: 'Evenly matched · {{first}} to {{second}}',
   unbalanced: 'Uneven teams · {{first}} to {{second}}',
   waitingTeam: 'Waiting team',
-  waitingNotice: 'One team has no opponent. Its players go first in the next draw.',
+  waitingNotice: 'This team has no opponent. Its players go first in the next draw.',
   substitutes_one: 'Substitute',
   substitutes_other: 'Substitutes',
   substituteWarning_one: 'The players don’t divide evenly: {{names}} is the substitute this time.',

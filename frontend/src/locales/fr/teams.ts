@@ -28,7 +28,7 @@ export const teams: typeof english = {
   balanced: 'Équilibré · {{first}} contre {{second}}',
   unbalanced: 'Déséquilibré · {{first}} contre {{second}}',
   waitingTeam: 'Équipe en attente',
-  waitingNotice: 'Une équipe est sans adversaire. Elle sera prioritaire au prochain tirage.',
+  waitingNotice: 'Cette équipe est sans adversaire. Elle sera prioritaire au prochain tirage.',
   substitutes_one: 'Remplaçant',
   substitutes_other: 'Remplaçants',
   substituteWarning_one: 'Le compte ne tombe pas juste : {{names}} reste sur le banc cette fois.',

@@ -46,7 +46,7 @@ export function AddEndSheet({
         {sides?.map((side) => (
           <View key={side} className={clsx('flex-1 gap-2 rounded-card p-2.5', SIDE_STYLES[side].faceClass)}>
             <View className="grow px-1 pb-0.5">
-              <Text variant="title" color="surface" className="text-center">
+              <Text variant="subtitle" color="surface" className="text-center">
                 {t('matches.team', { side })}
               </Text>
               <Text variant="captionStrong" color="surface" numberOfLines={2} className="text-center">

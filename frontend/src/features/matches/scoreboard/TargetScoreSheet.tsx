@@ -34,8 +34,8 @@ function TargetScoreForm({ match, onSave }: TargetScoreFormProps): ReactElement 
   const [targetScore, setTargetScore] = useState(match.targetScore);
   return (
     <View className="gap-4">
-      <Card className="flex-row items-center gap-3 p-3.5">
-        <Text color="textMuted" className="flex-1">
+      <Card className="items-center gap-3 p-4">
+        <Text color="textMuted" className="text-center">
           {t('matches.target.message')}
         </Text>
         <Stepper

@@ -34,14 +34,14 @@ export function NextMatchButtons({ isSeriesTied, actions }: NextMatchButtonsProp
           icon={undefined}
           variant="secondary"
           size="small"
-          className="flex-1"
+          className="shrink grow"
         />
         <Button
           variant="secondary"
           size="small"
           label={t('matches.winner.newDraw')}
           onPress={actions.openNewDraw}
-          className="flex-1"
+          className="shrink grow"
         />
       </View>
     </>

@@ -62,6 +62,7 @@ export function WinnerView({
       >
         <VictoryScene isFanny={isFanny(match)} />
         <View className="gap-3.5 px-4 pt-4">
+          <QueueStatus gameId={game.id} />
           <ParallelMatchTabs
             parallelMatches={listParallelMatches(matches, match.drawId)}
             selectedSeriesId={match.seriesId}
@@ -89,7 +90,6 @@ export function WinnerView({
             )}
             <Badge label={t('matches.winner.summary', { count: match.ends.length, best: bestPoints })} />
           </View>
-          <QueueStatus gameId={game.id} />
           <EndsSection match={match} />
         </View>
       </ScrollView>

@@ -35,7 +35,12 @@ export function LineupBoard({ ref, lineup, swap }: LineupBoardProps): ReactEleme
         </View>
       ))}
       {waitingTeam.length > 0 && (
-        <TeamCard title={t('teams.waitingTeam')} players={waitingTeam} swap={swap} />
+        <View className="gap-2">
+          <TeamCard title={t('teams.waitingTeam')} players={waitingTeam} swap={swap} />
+          <Text variant="caption" color="textMuted" className="px-1">
+            {t('teams.waitingNotice')}
+          </Text>
+        </View>
       )}
       {substitutes.length > 0 && (
         <TeamCard

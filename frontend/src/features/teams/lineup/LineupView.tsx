@@ -27,7 +27,7 @@ export function LineupView({ teamDraw, lineup, onStart }: LineupViewProps): Reac
   const { t } = useTranslation();
   const boardRef = useRef<View>(null);
   const swap = usePlayerSwap(boardRef, teamDraw.swap);
-  const { pairings, waitingTeam, substitutes } = lineup;
+  const { pairings, substitutes } = lineup;
 
   function redraw(): void {
     swap.clearSelection();
@@ -38,10 +38,7 @@ export function LineupView({ teamDraw, lineup, onStart }: LineupViewProps): Reac
     <ScreenHeader title={t('teams.title')}>
       <Chip
         icon="users"
-        label={t('teams.attendance.count', {
-          present: teamDraw.presentPlayers.length,
-          total: teamDraw.players.length,
-        })}
+        label={`${teamDraw.presentPlayers.length}/${teamDraw.players.length}`}
         accessibilityLabel={t('teams.attendance.edit')}
         onPress={teamDraw.clearLineup}
       />
@@ -91,9 +88,6 @@ export function LineupView({ teamDraw, lineup, onStart }: LineupViewProps): Reac
               names: substitutes.map(({ name }) => name).join(t('teams.nameSeparator')),
             })}
           />
-        )}
-        {waitingTeam.length > 0 && (
-          <Banner tone="neutral" icon="hourglass" message={t('teams.waitingNotice')} />
         )}
       </View>
       <LineupBoard ref={boardRef} lineup={lineup} swap={swap} />

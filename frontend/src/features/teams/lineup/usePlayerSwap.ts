@@ -41,6 +41,7 @@ export function usePlayerSwap(
   const scale = useSharedValue(1);
   const viewsRef = useRef(new Map<Player, View>());
   const framesRef = useRef<RowFrame[]>([]);
+  const isDraggingRef = useRef(false);
 
   function registerRow(player: Player, view: View | null): void {
     if (view) viewsRef.current.set(player, view);
@@ -62,11 +63,13 @@ export function usePlayerSwap(
     if (!board) return;
     void selectionAsync();
     framesRef.current = [];
+    isDraggingRef.current = true;
     for (const [player, view] of viewsRef.current) {
       view.measureLayout(board, (_leftPt, topPt, _widthPt, heightPt) => {
         const frame = { player, topPt, heightPt };
         framesRef.current.push(frame);
-        if (player === draggedPlayer) setDraggedRow(frame);
+        // The measurement can arrive after a very short drag has ended.
+        if (player === draggedPlayer && isDraggingRef.current) setDraggedRow(frame);
       });
     }
     setSelectedPlayer(null);
@@ -94,6 +97,7 @@ export function usePlayerSwap(
 
   function dropRow(player: Player, offsetPt: number): void {
     const target = findDropTarget(player, offsetPt);
+    isDraggingRef.current = false;
     if (target) swap(player, target.player);
     setHoveredPlayerId(null);
     scale.set(withSpring(1, SPRING_CONFIG));
