@@ -8,6 +8,9 @@ import { useBottomPaddingPt } from './Screen';
 import { Text } from './Text';
 
 const ILLUSTRATION_HEIGHT_RATIO = 0.4;
+/** On a short screen, the illustration leaves this much for the text, two actions and the tab bar. */
+const MIN_CONTENT_HEIGHT_PT = 450;
+const MIN_ILLUSTRATION_HEIGHT_PT = 180;
 
 interface IllustratedScreenProps extends PropsWithChildren {
   title: string;
@@ -28,10 +31,14 @@ export function IllustratedScreen({
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const bottomPaddingPt = useBottomPaddingPt();
+  const illustrationHeightPt = Math.max(
+    Math.min(frame.height * ILLUSTRATION_HEIGHT_RATIO, frame.height - MIN_CONTENT_HEIGHT_PT),
+    MIN_ILLUSTRATION_HEIGHT_PT,
+  );
   return (
     <View className="flex-1 bg-background">
       <ScrollView bounces={false} contentContainerStyle={{ paddingBottom: bottomPaddingPt }}>
-        <VillageSquare mood={mood} height={frame.height * ILLUSTRATION_HEIGHT_RATIO} />
+        <VillageSquare mood={mood} height={illustrationHeightPt} />
         <View className="gap-2.5 px-6 pt-6">
           <Text variant="display" role="heading" className="text-center">
             {title}

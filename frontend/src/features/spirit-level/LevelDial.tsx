@@ -103,11 +103,14 @@ function Bubble({ isLevel }: { isLevel: boolean }): ReactElement {
   const color = isLevel ? colors.spiritLevelGreen : colors.spiritLevelAmber;
   return (
     <G>
-      <Circle r={BUBBLE_RADIUS} fill={color} fillOpacity={isLevel ? 0.12 : 0.35} />
-      <Circle r={BUBBLE_RADIUS - 5} fill="none" stroke={color} strokeWidth={6} strokeOpacity={0.8} />
-      <OutlinedPath d={createCirclePath(BUBBLE_RADIUS - 1.5)} width={3} />
+      <Circle r={BUBBLE_RADIUS} fill={color} fillOpacity={isLevel ? 0.2 : 0.4} />
+      <OutlinedPath
+        d={createCirclePath(BUBBLE_RADIUS - 1.5)}
+        width={isLevel ? 2.5 : 4}
+        color={isLevel ? colors.surface : color}
+      />
       <Path
-        d={createArcPath(BUBBLE_RADIUS - 10, Math.PI * 1.08, Math.PI * 1.42)}
+        d={createArcPath(BUBBLE_RADIUS - 9, Math.PI * 1.08, Math.PI * 1.42)}
         fill="none"
         stroke={colors.surface}
         strokeWidth={3}

@@ -58,7 +58,7 @@ export const spiritLevel = {
     },
     second: {
       title: 'Give it half a turn',
-      message: 'Lay it at the opposite edge of the same table, the camera bump over the edge again.',
+      message: 'Still screen up, lay it at the opposite edge of the table, with the bump overhanging again.',
       action: 'Take the second reading',
     },
     reading: 'Hands off, reading…',

@@ -4,7 +4,7 @@ export const camera: typeof english = {
   shutter: 'Prendre la photo',
   torch: 'Lampe',
   saved: 'Mesures',
-  savedMeasurements: 'Mesures enregistrées',
+  savedMeasurements: 'Mes mesures',
   capturing: 'On ne bouge plus, photo…',
   captureFailed: 'La photo a échoué. Réessayez.',
   allow: 'Activer la caméra',

@@ -12,11 +12,11 @@ export const spiritLevel: typeof english = {
     unavailable: 'Sans niveau',
   },
   hints: {
-    level: 'Cochonnet au centre, ne bougez plus',
-    upright: 'Tenez le téléphone à plat, au-dessus du cochonnet',
+    level: 'Cochonnet au centre, ne bougez plus',
+    upright: 'Tenez-le bien à plat',
     screenDown: 'Retournez le téléphone, écran vers le ciel',
     moving: 'Ne bougez plus',
-    starting: 'Tenez le téléphone à plat, au-dessus du cochonnet',
+    starting: 'Tenez-le bien à plat',
     unavailable: 'Mettez-le à plat à l’œil',
   },
   lower: {
@@ -30,14 +30,14 @@ export const spiritLevel: typeof english = {
     topLeft: 'Baissez en haut à gauche',
   },
   distortionWarning: 'Cela déforme les distances.',
-  noSensorWarning: 'Sans capteur, la mesure est approximative.',
+  noSensorWarning: 'Sans capteur, mesure approximative.',
   levelAnnouncement: 'Le téléphone est à plat',
   handsFree: {
     label: 'Mains libres',
     countdown: 'Photo dans {{step}}',
-    counting: 'Ne bougez plus, la photo part toute seule',
+    counting: 'Ne bougez plus, la photo part seule',
     disarmed: 'Penchez puis remettez à plat pour une autre photo',
-    armed: 'Une fois à plat, la photo part toute seule.',
+    armed: 'À plat, la photo partira seule.',
   },
   calibration: {
     open: 'Étalonner le niveau',
@@ -61,7 +61,7 @@ export const spiritLevel: typeof english = {
     },
     second: {
       title: 'Tournez-le d’un demi-tour',
-      message: 'Posez-le au bord opposé de la même table, la bosse de la caméra toujours dans le vide.',
+      message: 'Toujours écran vers le haut, posez-le au bord opposé de la table, la bosse dans le vide.',
       action: 'Seconde lecture',
     },
     reading: 'N’y touchez plus…',
@@ -72,7 +72,7 @@ export const spiritLevel: typeof english = {
       moved: 'Le téléphone a bougé. Laissez-le sur la table et réessayez.',
       notFlat: 'Il n’est pas à plat, écran vers le haut. Essayez une autre table.',
       notTurned: 'Le téléphone n’a pas bougé. Tournez-le d’abord.',
-      implausible: 'Ces lectures sont incohérentes. Vérifiez que la bosse est dans le vide et recommencez.',
+      implausible: 'Lectures incohérentes. Recommencez, la bosse bien dans le vide.',
       storage: 'Enregistrement impossible. Libérez de la place et réessayez.',
     },
     unavailable: {

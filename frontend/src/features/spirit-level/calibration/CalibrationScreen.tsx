@@ -64,7 +64,7 @@ export function CalibrationScreen(): ReactElement {
         message={t('spiritLevel.calibration.unavailable.message')}
         leading={<BackButton />}
       >
-        <Button icon="camera" label={t('common.done')} onPress={() => navigation.goBack()} />
+        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
       </IllustratedScreen>
     );
   }
