@@ -42,7 +42,7 @@ function useAnswerMutation(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: () => {
+    onSettled: () => {
       void queryClient.invalidateQueries();
       return queryClient.refetchQueries({ queryKey: INBOX_QUERY_KEY }, { cancelRefetch: false });
     },

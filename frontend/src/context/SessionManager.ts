@@ -66,6 +66,7 @@ export class SessionManager {
       await this.endSession();
     } finally {
       this.isDeletingAccount = false;
+      this.expireRejectedSession();
     }
   };
 
@@ -73,8 +74,8 @@ export class SessionManager {
   readonly expireRejectedSession = (): void => {
     const { session, rejectedToken } = this.connection;
     if (session.get()?.token !== rejectedToken.get()) return;
-    // During a deletion, a concurrent request can get its 401 before DELETE /me has answered.
-    if (this.isDeletingAccount) return void this.endSession();
+    // During a deletion, a concurrent request can get its 401 before DELETE /me has answered, which decides.
+    if (this.isDeletingAccount) return;
     void this.setSession(null);
     this.isExpired.set(true);
   };

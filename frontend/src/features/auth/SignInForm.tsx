@@ -3,13 +3,12 @@ import type { ReactElement } from 'react';
 import { useFormState, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useLogIn } from '@/api/account';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ControlledTextField } from '@/components/ControlledTextField';
-import { VillageSquare } from '@/components/illustrations/VillageSquare';
+import { Vignette } from '@/components/illustrations/Vignette';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useSession } from '@/context/SessionContext';
@@ -19,10 +18,6 @@ import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './inputProps';
 import { SubmitFooter } from './SubmitFooter';
 import { useServerErrors } from './useServerErrors';
 
-const ILLUSTRATION_HEIGHT_PT = 200;
-/** On a shorter screen, the keyboard leaves no room for the illustration. */
-const MIN_ILLUSTRATED_FRAME_HEIGHT_PT = 750;
-
 interface SignInFormProps {
   form: UseFormReturn<SignInValues>;
   modeSwitch: ReactElement;
@@ -31,7 +26,6 @@ interface SignInFormProps {
 export function SignInForm({ form, modeSwitch }: SignInFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const frame = useSafeAreaFrame();
   const { startSession, isExpired } = useSession();
   const logIn = useLogIn();
   const showServerError = useServerErrors(form);
@@ -80,11 +74,9 @@ export function SignInForm({ form, modeSwitch }: SignInFormProps): ReactElement 
         label={t('auth.forgotPassword')}
         onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
       />
-      {frame.height >= MIN_ILLUSTRATED_FRAME_HEIGHT_PT && (
-        <View className="mt-auto overflow-hidden rounded-card">
-          <VillageSquare mood="happy" height={ILLUSTRATION_HEIGHT_PT} />
-        </View>
-      )}
+      <View className="grow items-center justify-center">
+        <Vignette mood="happy" />
+      </View>
     </Screen>
   );
 }

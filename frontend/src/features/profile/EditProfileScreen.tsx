@@ -108,8 +108,11 @@ function ProfileForm({
         control={control}
         name="style"
         label={t('profile.style')}
-        placeholder={t('profile.stylePlaceholder')}
-        hint={`${styleLength} / ${MAX_STYLE_LENGTH}`}
+        hint={
+          styleLength > 0
+            ? `${styleLength} / ${MAX_STYLE_LENGTH}`
+            : t('profile.styleHint', { example: t('profile.styleExample') })
+        }
         maxLength={MAX_STYLE_LENGTH}
         multiline
         returnKeyType="done"

@@ -11,7 +11,7 @@ import { VillageSquare } from '@/components/illustrations/VillageSquare';
 import { LevelDots } from '@/components/LevelDots';
 import { Text } from '@/components/Text';
 
-const ILLUSTRATION_HEIGHT_PT = 132;
+const ILLUSTRATION_HEIGHT_PT = 184;
 
 export function IdentityCard({ profile }: { profile: Schemas['Profile'] }): ReactElement {
   const { t } = useTranslation();

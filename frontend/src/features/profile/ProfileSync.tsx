@@ -8,7 +8,6 @@ import { useSession } from '@/context/SessionContext';
 import { usePosition } from '@/features/location/usePosition';
 import { useLanguage } from '@/locales/useLanguage';
 
-
 /** Keeps the signed-in profile current, and gives the server the phone's language and approximate position. */
 export function ProfileSync(): ReactElement | null {
   const { profile } = useSession();
