@@ -1,9 +1,11 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { registerAccount } from '../support/accounts';
 import { pressShutter } from '../support/camera';
 import { captureScreen } from '../support/captureScreen';
 import { expect, setPreviewSettings, test } from '../support/fixtures';
+import { createGameWithGuests, getMatchPath, GUESTS, startMatch } from '../support/matches';
 import {
   assignTeams,
   blockModels,
@@ -158,4 +160,27 @@ test('model unavailable', async ({ page, openApp, t }) => {
   await pressShutter(page, t);
   await expect(page.getByText(t('measure.prompts.noModel'))).toBeVisible();
   await captureScreen(page, 'manual-model-unavailable');
+});
+
+test('result for a match', async ({ page, openApp, t }) => {
+  const organizer = await registerAccount({ displayName: 'Marie-Antoinette de la Tour du Pin Chamb' });
+  const match = await startMatch(organizer, await createGameWithGuests(organizer, GUESTS.slice(0, 5)));
+  await openApp({
+    account: organizer,
+    path: getMatchPath(match),
+    settings: { cameraPermission: 'granted', photo: 'scene-1038.jpg' },
+  });
+  await getButton(page, t('matches.measure')).click();
+  await pressShutter(page, t);
+  await waitForVerdict(page, t);
+  await assignTeams(page, t, 'BBA');
+  await waitForVerdict(page, t);
+  await page
+    .getByRole('listitem')
+    .first()
+    .evaluate((row) => row.scrollIntoView({ block: 'end' }));
+  await captureScreen(page, 'result-match');
+
+  await getButton(page, t('measure.end.add')).click();
+  await captureScreen(page, 'result-add-end');
 });

@@ -16,6 +16,8 @@ import type { CircleId, Scene } from '../scene/types';
 export const MIN_TOUCH_RADIUS_PT = 26;
 const HANDLE_TOUCH_RADIUS_PT = 22;
 const HANDLE_GAP_PT = 24;
+/** The zoom buttons occupy this much of the viewport's right side. */
+const RIGHT_INSET_PT = 52;
 /** Keeps the handle's touch area from taking over a small circle's. */
 const MIN_HANDLE_DISTANCE_PT = MIN_TOUCH_RADIUS_PT + HANDLE_TOUCH_RADIUS_PT;
 
@@ -37,7 +39,7 @@ interface StageState {
 /** The resize handle of a projected circle: on its right, or on its left near the viewport's edge. */
 export function getHandlePoint(circle: Circle, viewport: Size): Point {
   const distance = Math.max(circle.r + HANDLE_GAP_PT, MIN_HANDLE_DISTANCE_PT);
-  const isRightSideFree = circle.x + distance + HANDLE_TOUCH_RADIUS_PT <= viewport.width;
+  const isRightSideFree = circle.x + distance + HANDLE_TOUCH_RADIUS_PT <= viewport.width - RIGHT_INSET_PT;
   return { x: circle.x + (isRightSideFree ? distance : -distance), y: circle.y };
 }
 

@@ -6,6 +6,7 @@ import { Button, type ButtonProps } from '@/components/Button';
 import { useToast } from '@/context/ToastContext';
 
 import type { CircleId } from '../scene/types';
+import { useIsNarrowFrame } from './useIsNarrowFrame';
 import type { MeasurementSaver } from './useSaveMeasurement';
 
 interface ResultActionsProps {
@@ -27,6 +28,7 @@ export function ResultActions({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
+  const isNarrow = useIsNarrowFrame();
 
   async function saveMeasurement(): Promise<void> {
     if (await saver.saveMeasurement()) showToast({ message: t('measure.saveSucceeded') });
@@ -47,7 +49,7 @@ export function ResultActions({
       <Button
         label={t(circleToCheck === null ? 'measure.adjust' : 'measure.check.fix')}
         variant="secondary"
-        icon="move"
+        icon={isNarrow ? undefined : 'move'}
         onPress={onAdjust}
         className="grow"
       />
