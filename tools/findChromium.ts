@@ -1,6 +1,7 @@
 import which from 'which';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first because it starts no browser UI processes.
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns CHROMIUM_PATH, or else the first Chromium executable on PATH. */
 export function findChromium(): string {
