@@ -25,6 +25,8 @@ from pitchoun.settings import Settings
 API_VERSION = "1.0.0"
 MAX_JSON_BODY_BYTES = 64 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+# Planner settings for short queries on solid-state storage.
+POSTGRESQL_OPTIONS = "-c timezone=UTC -c jit=off -c random_page_cost=1.1"
 BLUEPRINTS = (
     account_routes.blueprint,
     field_routes.blueprint,
@@ -71,7 +73,7 @@ def _build_flask_config(settings: Settings) -> dict[str, object]:
             "max_overflow": 0,
             "pool_timeout": 8,
             "hide_parameters": True,
-            "connect_args": {"connect_timeout": 3, "options": "-c timezone=UTC -c jit=off"},
+            "connect_args": {"connect_timeout": 3, "options": POSTGRESQL_OPTIONS},
         },
         "MAIL_SERVER": settings.mail_server,
         "MAIL_PORT": settings.mail_port,

@@ -7,7 +7,7 @@ with their haversine distance, so both give the same filter and order, across th
 import math
 from dataclasses import dataclass
 
-from sqlalchemy import ColumnElement, Computed, Float, and_, cast, func, literal
+from sqlalchemy import ColumnElement, Computed, Float, and_, cast, literal
 from sqlalchemy.orm import Mapped, mapped_column
 from sqlalchemy.types import UserDefinedType
 
@@ -64,14 +64,31 @@ def build_chord_expression(point: Mapped[str], center: Position) -> ColumnElemen
     return point.op("<->", return_type=Float())(_build_cube(center))
 
 
+def is_within_radius(position: Position, center: Position, radius_km: float) -> bool:
+    return compute_chord_km(position, center) <= _convert_arc_to_chord_km(radius_km)
+
+
 def build_radius_filter(
-    point: Mapped[str], center: Position, radius_km: float
+    model: type[Located], center: Position, radius_km: float
 ) -> ColumnElement[bool]:
-    chord_km = 2 * EARTH_RADIUS_KM * math.sin(radius_km / (2 * EARTH_RADIUS_KM))
-    bounding_box = func.cube_enlarge(_build_cube(center), chord_km, 3)
-    return and_(
-        point.bool_op("<@")(bounding_box), build_chord_expression(point, center) <= chord_km
-    )
+    """The bounding box is in degrees, because the planner has statistics for floats, not cubes."""
+    radius_radians = radius_km / EARTH_RADIUS_KM
+    lat_margin = math.degrees(radius_radians)
+    conditions = [
+        build_chord_expression(model.point, center) <= _convert_arc_to_chord_km(radius_km),
+        model.lat.between(center.lat - lat_margin, center.lat + lat_margin),
+    ]
+    if abs(center.lat) + lat_margin < 90:
+        lng_margin = math.degrees(
+            math.asin(math.sin(radius_radians) / math.cos(math.radians(center.lat)))
+        )
+        if abs(center.lng) + lng_margin <= 180:
+            conditions.append(model.lng.between(center.lng - lng_margin, center.lng + lng_margin))
+    return and_(*conditions)
+
+
+def _convert_arc_to_chord_km(arc_km: float) -> float:
+    return 2 * EARTH_RADIUS_KM * math.sin(arc_km / (2 * EARTH_RADIUS_KM))
 
 
 def _build_cube(position: Position) -> ColumnElement[str]:

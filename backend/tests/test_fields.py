@@ -142,6 +142,17 @@ def test_field_search_matches_word_prefixes_in_any_order(player):
     assert search_field_names(player, q="BARNABE st boulo") == ["Boulodrome Saint-Barnabé"]
 
 
+@pytest.mark.parametrize("limit", [1, 30])
+def test_field_search_lists_the_nearest_match_first(player, limit):
+    for name, position in (("Parc A", PARIS), ("Parc B", AIX), ("Stade", MARSEILLE)):
+        create_field(player, name=name, **position)
+
+    assert (
+        search_field_names(player, q="parc", limit=limit, **MARSEILLE)
+        == ["Parc B", "Parc A"][:limit]
+    )
+
+
 @pytest.mark.parametrize(("lat_offset", "is_duplicate"), [(0.0004, True), (0.0005, False)])
 def test_field_within_50_metres_is_a_duplicate(player, lat_offset, is_duplicate):
     field = create_field(player)

@@ -65,6 +65,22 @@ def test_invalid_area_is_refused(anonymous, field, value):
     assert (response.status_code, list(response.json["fields"])) == (422, [field])
 
 
+@pytest.mark.parametrize(
+    ("field_position", "center"),
+    [
+        ({"lat": -16.8, "lng": 179.99}, {"lat": -16.8, "lng": -179.99}),
+        ({"lat": 89.99, "lng": 100}, {"lat": 89.99, "lng": -80}),
+        ({"lat": 60, "lng": 0.179}, {"lat": 60, "lng": 0}),
+    ],
+)
+def test_radius_holds_across_the_antimeridian_and_at_high_latitudes(
+    organizer, field_position, center
+):
+    game = create_game(organizer, fieldId=create_field(organizer, **field_position)["id"])
+
+    assert search_game_ids(organizer, **center) == [game["id"]]
+
+
 def test_filter_by_level(organizer):
     create_game(organizer, level="beginner")
     game = create_game(organizer, level="expert")

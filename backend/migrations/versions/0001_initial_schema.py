@@ -286,6 +286,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("invite_token", name=op.f("uq_games_invite_token")),
     )
     op.create_index(op.f("ix_games_field_id"), "games", ["field_id"], unique=False)
+    op.create_index(
+        "ix_games_open_position",
+        "games",
+        ["lat", "lng"],
+        unique=False,
+        postgresql_where="state = 'open'",
+    )
     op.create_index(op.f("ix_games_organizer_id"), "games", ["organizer_id"], unique=False)
     op.create_index(
         "ix_games_pending_recap",
@@ -295,14 +302,8 @@ def upgrade() -> None:
         postgresql_where="finished_at IS NOT NULL AND NOT is_recap_processed",
     )
     op.create_index(
-        "ix_games_point",
-        "games",
-        ["point"],
-        unique=False,
-        postgresql_using="gist",
-        postgresql_where="state = 'open'",
+        "ix_games_start_order", "games", ["starts_at", "id", "lat", "lng"], unique=False
     )
-    op.create_index("ix_games_starts_at_id", "games", ["starts_at", "id"], unique=False)
     op.create_table(
         "invitations",
         sa.Column("id", sa.Uuid(), nullable=False),

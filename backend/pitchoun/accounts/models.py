@@ -5,7 +5,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, String
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from pitchoun.database import Base, CreationTime, UuidPrimaryKey
-from pitchoun.geography import create_point_column
+from pitchoun.geography import Position, create_point_column
 from pitchoun.links import build_referral_url
 from pitchoun.schemas import Level, Locale, Role
 
@@ -54,6 +54,12 @@ class Profile(Base):
 
     account: Mapped[Account] = relationship(back_populates="profile")
     notification_preferences: Mapped["NotificationPref"] = relationship()
+
+    @property
+    def position(self) -> Position | None:
+        if self.approx_lat is None or self.approx_lng is None:
+            return None
+        return Position(self.approx_lat, self.approx_lng)
 
     @property
     def email(self) -> str:

@@ -1,7 +1,8 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, or_, select
+from sqlalchemy import ColumnElement, Select, delete, or_, select, union_all
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import aliased
 
 from pitchoun.accounts.models import Profile
 from pitchoun.errors import (
@@ -15,12 +16,13 @@ from pitchoun.fields import towns
 from pitchoun.fields.models import FavoriteCourt, Field, Town
 from pitchoun.fields.schemas import CreateFieldRequest, FieldSearchQuery, FieldSource
 from pitchoun.games.models import Game
-from pitchoun.games.visibility import build_visibility_filter
-from pitchoun.geography import Position, build_chord_expression, build_radius_filter
+from pitchoun.games.visibility import build_personal_access_filters
+from pitchoun.geography import Position, build_chord_expression, is_within_radius
 from pitchoun.idempotency import lock_client_id
 from pitchoun.text import normalize_search_prefixes
 
 DUPLICATE_RADIUS_KM = 0.05
+NEARBY_CANDIDATE_COUNT = 300
 
 
 def search_fields(viewer: Profile | None, query: FieldSearchQuery) -> list[Field]:
@@ -28,8 +30,8 @@ def search_fields(viewer: Profile | None, query: FieldSearchQuery) -> list[Field
         return find_fields_by_text(viewer, query.q, query.position, query.limit)
     if query.position is None:
         raise InvalidInputError(ErrorCode.VALIDATION_FAILED, "q", "q, or lat and lng, is required")
-    nearby_fields = _select_nearby_fields(viewer, query.position, query.radius)
-    return list(db.session.scalars(nearby_fields.limit(query.limit)))
+    fields = db.session.scalars(_select_nearest_fields(viewer, query.position).limit(query.limit))
+    return [row for row in fields if is_within_radius(row.position, query.position, query.radius)]
 
 
 def find_fields_by_text(
@@ -39,22 +41,33 @@ def find_fields_by_text(
     readings = normalize_search_prefixes(text)
     if not readings:
         return []
-    alternatives_by_word = zip(*(reading.split() for reading in readings), strict=True)
-    word_filters = (
-        or_(*(Field.search_text.like(f"% {word}%") for word in set(alternatives)))
-        for alternatives in alternatives_by_word
-    )
-    query = (
-        select(Field)
-        .where(_build_field_filter(viewer), *word_filters)
-        .order_by(build_chord_expression(Field.point, origin or towns.CENTER_OF_FRANCE))
-    )
-    return list(db.session.scalars(query.limit(limit)))
+    center = origin or towns.CENTER_OF_FRANCE
+
+    def find_matches(source: type[Field], *conditions: ColumnElement[bool]) -> list[Field]:
+        word_filters = (
+            or_(*(source.search_text.like(f"% {word}%") for word in set(alternatives)))
+            for alternatives in zip(*(reading.split() for reading in readings), strict=True)
+        )
+        # "+ 0" stops the planner from scanning the position index for matches that are far away.
+        distance = build_chord_expression(source.point, center) + 0
+        query = select(source).where(*conditions, *word_filters).order_by(distance)
+        return list(db.session.scalars(query.limit(limit)))
+
+    # A common word fills the page from nearby fields. A rare one is cheap in the trigram index.
+    nearby_fields = _select_nearest_fields(viewer, center).limit(NEARBY_CANDIDATE_COUNT)
+    nearby_matches = find_matches(aliased(Field, nearby_fields.subquery()))
+    if len(nearby_matches) == limit:
+        return nearby_matches
+    return find_matches(Field, _build_field_filter(viewer))
 
 
 def find_duplicate_field(viewer: Profile | None, position: Position) -> Field | None:
-    nearby_fields = _select_nearby_fields(viewer, position, DUPLICATE_RADIUS_KM)
-    return db.session.scalar(nearby_fields.where(~Field.is_approximate).limit(1))
+    field = db.session.scalar(
+        _select_nearest_fields(viewer, position).where(~Field.is_approximate).limit(1)
+    )
+    return (
+        field if field and is_within_radius(field.position, position, DUPLICATE_RADIUS_KM) else None
+    )
 
 
 def get_visible_field(field_id: UUID, viewer: Profile | None) -> Field:
@@ -118,20 +131,16 @@ def _build_field_filter(viewer: Profile | None) -> ColumnElement[bool]:
     """A private field is visible to its creator and to those who can see one of its games."""
     if viewer is None:
         return Field.is_public.expression
-    hosts_visible_game = (
-        select(Game.id).where(Game.field_id == Field.id, build_visibility_filter(viewer)).exists()
+    visible_game_fields = union_all(
+        *(select(Game.field_id).where(access) for access in build_personal_access_filters(viewer))
     )
-    return or_(Field.is_public, Field.created_by == viewer.id, hosts_visible_game)
+    return or_(Field.is_public, Field.created_by == viewer.id, Field.id.in_(visible_game_fields))
 
 
-def _select_nearby_fields(
-    viewer: Profile | None, center: Position, radius_km: float
-) -> Select[Field]:
-    return (
-        select(Field)
-        .where(build_radius_filter(Field.point, center, radius_km), _build_field_filter(viewer))
-        .order_by(build_chord_expression(Field.point, center))
-    )
+def _select_nearest_fields(viewer: Profile | None, center: Position) -> Select[Field]:
+    """The index returns rows nearest first, so a limit bounds the work at any density."""
+    distance = build_chord_expression(Field.point, center)
+    return select(Field).where(_build_field_filter(viewer)).order_by(distance)
 
 
 def _resolve_town(body: CreateFieldRequest) -> Town:

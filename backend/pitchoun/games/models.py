@@ -68,10 +68,10 @@ class Game(Located, Base):
     __table_args__ = (
         CheckConstraint("max_players BETWEEN 2 AND 24", name="max_players_range"),
         CheckConstraint("reserved_count BETWEEN 0 AND max_players", name="no_overbooking"),
-        Index(
-            "ix_games_point", "point", postgresql_using="gist", postgresql_where="state = 'open'"
-        ),
-        Index("ix_games_starts_at_id", "starts_at", "id"),
+        # A search of a sparse area reads the first index and sorts. In a dense area, the planner
+        # reads the second in start order and stops at the end of the page.
+        Index("ix_games_open_position", "lat", "lng", postgresql_where="state = 'open'"),
+        Index("ix_games_start_order", "starts_at", "id", "lat", "lng"),
         Index(
             "ix_games_pending_recap",
             "finished_at",

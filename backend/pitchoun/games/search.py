@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import Tuple, and_, func, literal, select, tuple_
+from sqlalchemy import ARRAY, Tuple, Uuid, and_, any_, func, literal, select, tuple_
 from sqlalchemy.orm import selectinload
 
 from pitchoun.accounts.models import Profile
@@ -26,13 +26,15 @@ from pitchoun.games.serializers import PLAYER_NAME_LIMIT, get_viewer_relation, s
 from pitchoun.games.visibility import build_visibility_filter
 from pitchoun.geography import build_radius_filter
 
+START_ORDER = (Game.starts_at, Game.id)
+
 
 def search_games(viewer: Profile | None, query: GameSearchQuery) -> GamePage:
     conditions = [
         # An inlined value lets a prepared statement use the partial index on open games.
         Game.state == literal(GameState.OPEN, Game.state.type, literal_execute=True),
         Game.starts_at > get_current_time(),
-        build_radius_filter(Game.point, query.position, query.radius),
+        build_radius_filter(Game, query.position, query.radius),
         build_visibility_filter(viewer),
     ]
     if query.level is not None:
@@ -42,9 +44,11 @@ def search_games(viewer: Profile | None, query: GameSearchQuery) -> GamePage:
     if query.field_id is not None:
         conditions.append(Game.field_id == query.field_id)
     if query.cursor is not None:
-        conditions.append(tuple_(Game.starts_at, Game.id) > _parse_cursor(query.cursor))
+        conditions.append(tuple_(*START_ORDER) > _parse_cursor(query.cursor))
+    # The subquery limits the join with fields to the rows of the page.
+    page_ids = select(Game.id).where(*conditions).order_by(*START_ORDER).limit(query.limit + 1)
     games = db.session.scalars(
-        select(Game).where(*conditions).order_by(Game.starts_at, Game.id).limit(query.limit + 1)
+        select(Game).where(Game.id.in_(page_ids)).order_by(*START_ORDER)
     ).all()
     return GamePage(
         items=_serialize_summaries(games[: query.limit], viewer),
@@ -65,9 +69,9 @@ def list_profile_games(profile: Profile, query: MyGamesQuery) -> GameDetailPage:
         .options(*map(selectinload, (Game.participants, Game.matches, Game.photos)))
         .limit(query.limit + 1)
     )
-    sort_key = tuple_(Game.starts_at, Game.id)
+    sort_key = tuple_(*START_ORDER)
     if query.period == GamePeriod.UPCOMING:
-        statement = statement.where(is_upcoming).order_by(Game.starts_at, Game.id)
+        statement = statement.where(is_upcoming).order_by(*START_ORDER)
         if query.cursor is not None:
             statement = statement.where(sort_key > _parse_cursor(query.cursor))
     else:
@@ -93,7 +97,7 @@ def _serialize_summaries(games: Sequence[Game], viewer: Profile | None) -> list[
                 func.coalesce(Profile.display_name, Participant.guest_name),
             )
             .outerjoin(Profile)
-            .where(Participant.game_id.in_(names_by_game))
+            .where(Participant.game_id == any_(literal(list(names_by_game), ARRAY(Uuid))))
             .order_by(Participant.joined_at)
         )
         for game_id, is_viewer, status, name in rows:
@@ -103,7 +107,7 @@ def _serialize_summaries(games: Sequence[Game], viewer: Profile | None) -> list[
                 names_by_game[game_id].append(name)
     return [
         GameSummary(
-            **dict(GameCore.model_validate(game)),
+            **vars(GameCore.model_validate(game)),
             player_names=names_by_game[game.id][:PLAYER_NAME_LIMIT],
             viewer_relation=get_viewer_relation(
                 game.is_organized_by(viewer), viewer_status_by_game.get(game.id)

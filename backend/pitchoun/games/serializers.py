@@ -38,7 +38,7 @@ def serialize_game_detail(
     others = [row for row in game.participants if viewer and row not in spot_holders]
     shows_organizer = game.organizer is not None and (viewer is not None or valid_token is not None)
     return GameDetail(
-        **dict(GameCore.model_validate(game)),
+        **vars(GameCore.model_validate(game)),
         player_names=[row.name for row in spot_holders if row.name][:PLAYER_NAME_LIMIT],
         viewer_relation=get_viewer_relation(is_organizer, game.get_participant_status(viewer)),
         organizer=Organizer.model_validate(game.organizer) if shows_organizer else None,

@@ -5,7 +5,6 @@ who include the organizer, and pending invitees), the organizer's friends and in
 """
 
 from sqlalchemy import ColumnElement, or_, select
-from sqlalchemy.orm import aliased
 
 from pitchoun.accounts.models import Profile
 from pitchoun.extensions import db
@@ -23,13 +22,19 @@ def build_visibility_filter(
     if invite_token is not None:
         conditions.append(Game.invite_token == invite_token)
     if viewer is not None:
-        membership = aliased(Participant)
-        member_game_ids = select(membership.game_id).where(
-            membership.profile_id == viewer.id, membership.status.in_(MEMBER_STATUSES)
-        )
-        conditions.append(Game.id.in_(member_game_ids))
-        conditions.append(Game.organizer_id.in_(select_friend_ids(viewer.id)))
+        conditions += build_personal_access_filters(viewer)
     return or_(*conditions)
+
+
+def build_personal_access_filters(viewer: Profile) -> list[ColumnElement[bool]]:
+    """Return the membership and friendship conditions. Each can use an index on its own."""
+    member_game_ids = select(Participant.game_id).where(
+        Participant.profile_id == viewer.id, Participant.status.in_(MEMBER_STATUSES)
+    )
+    return [
+        Game.id.in_(member_game_ids.correlate(None)),
+        Game.organizer_id.in_(select_friend_ids(viewer.id)),
+    ]
 
 
 def list_audience_rooms(game: Game, area_positions: list[Position]) -> list[str]:

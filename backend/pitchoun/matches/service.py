@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.orm import selectinload
 
 from pitchoun.accounts.models import Profile
 from pitchoun.errors import ConflictError, ErrorCode, InvalidInputError, NotFoundError
@@ -35,7 +36,7 @@ def get_visible_match(match_id: UUID, viewer: Profile | None, invite_token: str 
 
 
 def create_match(organizer: Profile, body: CreateMatchRequest) -> Match:
-    game = access.lock_organized_game(body.game_id, organizer)
+    game = _lock_game(body.game_id, organizer)
     if existing_match := _find_match(game, body.id):
         return existing_match
     access.require_not_cancelled(game)
@@ -111,11 +112,16 @@ def undo_end(organizer: Profile, match_id: UUID, end_id: UUID) -> Match:
     return _commit_change(game, match, EventName.MATCH_END)
 
 
+def _lock_game(game_id: UUID, organizer: Profile) -> Game:
+    """Load teams and ends on demand: a game can have dozens of matches, and a write needs one."""
+    return access.lock_organized_game(game_id, organizer, selectinload(Game.matches).lazyload("*"))
+
+
 def _lock_match(match_id: UUID, organizer: Profile) -> tuple[Game, Match]:
     game_id = db.session.scalar(select(Match.game_id).where(Match.id == match_id))
     if game_id is None:
         raise NotFoundError("match")
-    game = access.lock_organized_game(game_id, organizer)
+    game = _lock_game(game_id, organizer)
     return game, next(match for match in game.matches if match.id == match_id)
 
 
@@ -163,7 +169,7 @@ def _require_playing(match: Match) -> None:
 
 def _require_available_players(game: Game, match: Match) -> None:
     for other_match in game.matches:
-        shares_players = other_match.participant_ids & match.participant_ids
-        if other_match.state == MatchState.PLAYING and shares_players:
+        is_playing = other_match.state == MatchState.PLAYING
+        if is_playing and other_match.participant_ids & match.participant_ids:
             message = f"a participant is still playing match {other_match.id}"
             raise ConflictError(ErrorCode.PLAYER_BUSY, message)

@@ -9,7 +9,7 @@ from pitchoun.extensions import db
 from pitchoun.games.models import Game, Participant
 from pitchoun.games.schemas import ParticipantStatus
 from pitchoun.games.visibility import build_visibility_filter
-from pitchoun.geography import build_chord_expression, build_radius_filter
+from pitchoun.geography import build_chord_expression, is_within_radius
 from pitchoun.players.friendships import build_pair_filter, get_statuses_by_player
 from pitchoun.players.models import Friendship
 from pitchoun.players.schemas import FriendshipStatus, Player, PlayerSearchQuery
@@ -22,7 +22,7 @@ def search_players(viewer: Profile, query: PlayerSearchQuery) -> Sequence[Profil
         .where(
             Profile.discoverable,
             Profile.id != viewer.id,
-            build_radius_filter(Profile.point, query.position, query.radius),
+            Profile.point.is_not(None),
         )
         .order_by(build_chord_expression(Profile.point, query.position))
         .limit(query.limit)
@@ -31,7 +31,12 @@ def search_players(viewer: Profile, query: PlayerSearchQuery) -> Sequence[Profil
         statement = statement.where(Profile.level == query.level)
     if query.role is not None:
         statement = statement.where(Profile.role.in_([query.role, Role.BOTH]))
-    return db.session.scalars(statement).all()
+    # The index returns rows nearest first, so the limit bounds the work at any density.
+    return [
+        profile
+        for profile in db.session.scalars(statement)
+        if profile.position and is_within_radius(profile.position, query.position, query.radius)
+    ]
 
 
 def get_visible_player(player_id: UUID, viewer: Profile) -> Profile:
