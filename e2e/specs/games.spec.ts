@@ -1,4 +1,5 @@
-import chunk from 'lodash/chunk';
+import { randomUUID } from 'node:crypto';
+
 import range from 'lodash/range';
 
 import { createEmail, registerAccount } from '../support/accounts';
@@ -9,7 +10,6 @@ import {
   createIsolatedPosition,
   getGameCards,
   getInvitePath,
-  getLocalDate,
   getVisibleText,
   publishGame,
   reserveSpot,
@@ -197,20 +197,25 @@ test('a game published while offline appears on reconnection', async ({ page, op
 
 test('the list stays virtualized through 500 games', async ({ page, openApp, organizer }) => {
   const position = createIsolatedPosition();
-  const field = await createField(organizer, position);
-  for (const indices of chunk(range(499), 10)) {
-    await Promise.all(
-      indices.map((index) => publishGame(organizer, field, { localDate: getLocalDate(2 + (index % 100)) })),
-    );
-  }
-  await publishGame(organizer, await createField(organizer, position, 'Last field'), {
-    localDate: getLocalDate(200),
+  const template = await publishGame(organizer, await createField(organizer, position));
+  const games = range(500).map((index) => ({
+    ...template,
+    id: randomUUID(),
+    startsAt: new Date(Date.parse(template.startsAt) + index * 1000).toISOString(),
+    field: { ...template.field, name: `Field ${index + 1}` },
+  }));
+  await page.route(/\/games\?lat/, (route) => {
+    const query = new URL(route.request().url()).searchParams;
+    const startIndex = Number(query.get('cursor'));
+    const endIndex = startIndex + Number(query.get('limit'));
+    const nextCursor = endIndex < games.length ? String(endIndex) : null;
+    return route.fulfill({ json: { items: games.slice(startIndex, endIndex), nextCursor } });
   });
   await openApp({ path: '/games', settings: { position } });
 
   await expect(async () => {
     await page.getByTestId('game-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
-    expect(await page.getByText('Last field').count()).toBe(1);
+    expect(await page.getByText('Field 500').count()).toBe(1);
   }).toPass({ intervals: [50] });
 
   await expect.poll(() => getGameCards(page).count()).toBeLessThan(60);

@@ -9,7 +9,12 @@ import { GamesScreen } from './GamesScreen';
 
 const HIDDEN = { includeHiddenElements: true };
 
-beforeEach(() => AsyncStorage.clear());
+// React Query and VirtualizedList update on timers, which would otherwise fire outside `act`.
+beforeEach(async () => {
+  jest.useFakeTimers();
+  await AsyncStorage.clear();
+});
+afterEach(() => jest.useRealTimers());
 
 async function renderList(games = [createGame()], options = {}) {
   const location = createFakeLocation();
