@@ -45,7 +45,7 @@ export function InvitationCard({ invitation }: { invitation: Schemas['Invitation
       >
         <DateTile start={start} />
         <View className="flex-1 gap-0.5">
-          <Text variant="subtitle">{game.field.name}</Text>
+          <Text variant="label">{game.field.name}</Text>
           <View className="flex-row flex-wrap items-center gap-x-2">
             <LevelDots level={game.level} />
             <Text variant="captionStrong" color={isFull ? 'textMuted' : 'success'}>

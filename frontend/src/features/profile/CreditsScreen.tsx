@@ -15,6 +15,7 @@ const CREDITS = {
     { key: 'openStreetMap', url: 'https://www.openstreetmap.org/copyright' },
     { key: 'geoNames', url: 'https://www.geonames.org' },
     { key: 'insee', url: 'https://www.insee.fr' },
+    { key: 'frenchZipCode', url: 'https://github.com/Stanislas-Poisson/French-zip-code' },
     { key: 'gshhg', url: 'https://www.soest.hawaii.edu/pwessel/gshhg/' },
     { key: 'naturalEarth', url: 'https://www.naturalearthdata.com' },
     { key: 'nasa', url: 'https://doi.org/10.5067/MODIS/MCD12C1.006' },

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Schemas } from '@/api/types';
 import { Avatar } from '@/components/Avatar';
@@ -11,14 +12,16 @@ import { VillageSquare } from '@/components/illustrations/VillageSquare';
 import { LevelDots } from '@/components/LevelDots';
 import { Text } from '@/components/Text';
 
-const ILLUSTRATION_HEIGHT_PT = 184;
+/** Relative to the screen's width, so that every phone shows the same part of the scene. */
+const ILLUSTRATION_HEIGHT_RATIO = 0.52;
 
 export function IdentityCard({ profile }: { profile: Schemas['Profile'] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const frame = useSafeAreaFrame();
   return (
     <Card className="overflow-hidden">
-      <VillageSquare height={ILLUSTRATION_HEIGHT_PT} />
+      <VillageSquare height={frame.width * ILLUSTRATION_HEIGHT_RATIO} />
       <View className="gap-1 px-3.5 pb-3.5">
         <View className="-mt-9 flex-row items-end justify-between">
           <View className="rounded-full bg-surface p-1">

@@ -15,7 +15,7 @@ import { usePushPermission } from '@/features/notifications/usePushPermission';
 import { SwitchRow } from './SwitchRow';
 import { useSetting } from './useSetting';
 
-const LEAD_OPTIONS_MIN = [15, 30, 60, 120, 1440];
+const LEAD_OPTIONS_MIN = [30, 60, 120, 1440];
 
 interface PreferenceProps {
   preferences: Schemas['NotificationPreferences'];

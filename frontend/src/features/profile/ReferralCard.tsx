@@ -35,7 +35,7 @@ export function ReferralCard({ profile }: { profile: Schemas['Profile'] }): Reac
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 rounded-control border-2 border-dashed border-primary-border bg-surface px-3.5 py-2.5">
         <Text color="textMuted">{t('profile.referral.code')}</Text>
-        <Text variant="subtitle" selectable className="tracking-widest">
+        <Text variant="largeStrong" selectable className="tracking-widest">
           {code}
         </Text>
       </View>

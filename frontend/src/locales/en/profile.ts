@@ -27,7 +27,7 @@ export const profile = {
   },
   toggleHints: {
     reminders: 'Before each of your games.',
-    invitations: 'When a player invites you.',
+    invitations: 'To a game, or to be friends.',
     feedback: 'Who joins or leaves, and the recap.',
   },
   leadTime: 'How long before the start',
@@ -108,6 +108,10 @@ export const profile = {
         title: 'INSEE and Etalab',
         text: 'French communes. Licence Ouverte.',
       },
+      frenchZipCode: {
+        title: 'French-zip-code, by Stanislas Poisson',
+        text: 'Positions of small French communes.',
+      },
       gshhg: {
         title: 'GSHHG, by Wessel and Smith',
         text: 'Coasts, lakes and rivers. LGPL.',
@@ -117,7 +121,7 @@ export const profile = {
         text: 'Roads, railways and borders. Public domain.',
       },
       nasa: {
-        title: 'NASA MODIS',
+        title: 'NASA MODIS, by Friedl and Sulla-Menashe',
         text: 'Forests and grassland. Open data.',
       },
       fonts: {

@@ -16,13 +16,13 @@ export const profile: typeof english = {
   findPlayers: 'Trouver des joueurs',
   inbox: 'Invitations et nouvelles',
   discoverable: 'Être visible des joueurs',
-  discoverableHint: 'Votre profil apparaît aux alentours, à 1 km près.',
-  positionNeeded: 'Sans votre position, personne ne peut vous trouver.',
+  discoverableHint: 'On vous situe à 1 km près.',
+  positionNeeded: 'Il faut votre position pour vous trouver.',
   positionUnavailable: 'Activez la localisation du téléphone pour qu’on puisse vous trouver.',
   allow: 'Autoriser',
   settings: 'Réglages',
   notifications: 'Notifications',
-  alertsOff: 'Ce téléphone n’affiche pas d’alertes. Vos messages arrivent quand même.',
+  alertsOff: 'Alertes coupées sur ce téléphone.',
   toggles: {
     reminders: 'Rappels',
     invitations: 'Invitations',
@@ -30,7 +30,7 @@ export const profile: typeof english = {
   },
   toggleHints: {
     reminders: 'Avant chacune de vos parties.',
-    invitations: 'Quand un joueur vous invite.',
+    invitations: 'À une partie, ou à devenir amis.',
     feedback: 'Inscriptions, désistements et bilan.',
   },
   leadTime: 'Combien de temps avant',
@@ -112,6 +112,10 @@ export const profile: typeof english = {
         title: 'INSEE et Etalab',
         text: 'Communes françaises. Licence Ouverte.',
       },
+      frenchZipCode: {
+        title: 'French-zip-code, de Stanislas Poisson',
+        text: 'Position des petites communes françaises.',
+      },
       gshhg: {
         title: 'GSHHG, de Wessel et Smith',
         text: 'Côtes, lacs et rivières. LGPL.',
@@ -121,7 +125,7 @@ export const profile: typeof english = {
         text: 'Routes, voies ferrées et frontières. Domaine public.',
       },
       nasa: {
-        title: 'NASA MODIS',
+        title: 'NASA MODIS, de Friedl et Sulla-Menashe',
         text: 'Forêts et prairies. Données ouvertes.',
       },
       fonts: {
