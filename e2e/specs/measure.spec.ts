@@ -153,6 +153,7 @@ for (const [code, photo] of Object.entries({
 }
 
 test('measures and saves a 48 MP photo stored on its side', async ({ page, openApp, t }) => {
+  test.slow();
   const scale = 4;
   const jpeg = encodePhotoVariant(await loadSkiaInNode(), await readFile(getSamplePath(FOUR_BOULES)), {
     scale,

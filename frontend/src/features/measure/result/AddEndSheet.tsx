@@ -70,7 +70,7 @@ export function AddEndSheet({
             )}
           >
             <Disc label={teamId} color={TEAM_STYLES[teamId].color} />
-            <Text variant="largeStrong" numberOfLines={2} className="flex-1">
+            <Text variant="largeStrong" className="flex-1">
               {teamNames[teamId]}
             </Text>
             {teamId === team && <Icon name="check" />}
