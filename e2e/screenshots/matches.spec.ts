@@ -83,6 +83,10 @@ test('teams of a game that has changed', async ({ page, t, openApp }) => {
 
   await getButton(page, t('teams.start', { count: 1 })).click();
   await captureScreen(page, 'teams-replace-match');
+
+  await account.api.post('/games/{gameId}/cancel', { path: { gameId: game.id } });
+  await expect(page.getByText(t('teams.cancelled.title'))).toBeVisible();
+  await captureScreen(page, 'teams-game-cancelled');
 });
 
 test('24 players with 40-character names', async ({ page, t, openApp }) => {

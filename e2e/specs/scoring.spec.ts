@@ -43,6 +43,7 @@ test(
   { tag: '@check-9' },
   async ({ page, t, openApp }) => {
     const { organizer, game, match } = await createMatch();
+    await page.emulateMedia({ reducedMotion: 'no-preference' });
     await openApp({ account: organizer, path: getMatchPath(match) });
 
     for (const end of WINNING_ENDS) await addEnd(page, t, end);

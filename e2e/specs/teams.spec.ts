@@ -11,6 +11,9 @@ import {
   startMatch,
 } from '../support/matches';
 
+// The lifted row settles with a spring, which reduced motion would skip.
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 function getTeamRows(page, title) {
   return page.getByRole('group', { name: title, exact: true }).getByRole('checkbox');
 }
