@@ -9,6 +9,7 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 from boule_detector.networks import CROP_SIZE, Locator, Refiner
+from boule_detector.outliner import Outliner
 
 LOCATOR_INPUT_WIDTH, LOCATOR_INPUT_HEIGHT = 640, 480
 
@@ -45,6 +46,7 @@ def main() -> None:
     for name, network, height, width in (
         ("locator", Locator(), LOCATOR_INPUT_HEIGHT, LOCATOR_INPUT_WIDTH),
         ("refiner", Refiner(), CROP_SIZE, CROP_SIZE),
+        ("outliner", Outliner(), CROP_SIZE, CROP_SIZE),
     ):
         checkpoint_path = arguments.checkpoint_directory / f"{name}.pt"
         export_network(network, checkpoint_path, height, width, arguments.output_directory / f"{name}.tflite")

@@ -35,11 +35,11 @@ def is_scene_measurable(scene: Scene, camera: Camera) -> bool:
 def sample_photo_view(rng: Random, library: TextureLibrary, is_oblique: bool) -> tuple[Scene, Camera]:
     while True:
         azimuth = rng.uniform(0, math.tau)
-        tilt = math.radians(rng.uniform(30, 70) if is_oblique else rng.uniform(0, 15))
+        tilt = math.radians(rng.uniform(30, 70) if is_oblique else rng.uniform(0, 20))
         range_mm = rng.uniform(850, 1450)
         rotation = compute_camera_rotation(azimuth, tilt, math.pi / 2)
         camera = Camera(to_vector(-rotation[2] * range_mm), rotation, FOCAL_LENGTH_PX, WIDTH / 2, HEIGHT / 2)
-        settings = SceneSettings(rng.randint(2, 12), 1, range_mm * rng.uniform(0.25, 0.5), azimuth, tilt)
+        settings = SceneSettings(rng.randint(2, 12), 1, range_mm * rng.uniform(0.25, 0.6), azimuth, tilt)
         scene = sample_scene(rng, library, settings)
         if is_scene_measurable(scene, camera):
             return scene, camera

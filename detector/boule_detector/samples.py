@@ -9,12 +9,13 @@ import numpy as np
 
 from boule_detector.rendering.vectors import ByteArray, FloatArray
 
-SampleKind = Literal["tiles", "crops"]
+SampleKind = Literal["tiles", "crops", "outlines"]
 
 BACKGROUND_CLASS, BOULE_CLASS, JACK_CLASS = 0, 1, 2
 TILE_SIZE = 192
 STORED_CROP_EXTENT = 2.3
 """Half the side of a stored crop, in radii of its subject; it leaves room for shifts and scaling."""
+STORED_OUTLINE_EXTENT = 1.65
 
 
 class Sample(NamedTuple):

@@ -13,12 +13,18 @@ from torch import nn
 from boule_detector.locator_objective import compute_locator_loss
 from boule_detector.muon import ConvolutionMuon
 from boule_detector.networks import Locator, Refiner
+from boule_detector.outliner import Outliner
+from boule_detector.outliner_objective import compute_outliner_loss
 from boule_detector.refiner_objective import compute_refiner_loss
 from boule_detector.samples import SampleKind, read_samples
 
-NETWORKS: dict[str, type[nn.Module]] = {"locator": Locator, "refiner": Refiner}
-OBJECTIVES = {"locator": compute_locator_loss, "refiner": compute_refiner_loss}
-SAMPLE_KINDS: dict[str, SampleKind] = {"locator": "tiles", "refiner": "crops"}
+NETWORKS: dict[str, type[nn.Module]] = {"locator": Locator, "refiner": Refiner, "outliner": Outliner}
+OBJECTIVES = {
+    "locator": compute_locator_loss,
+    "refiner": compute_refiner_loss,
+    "outliner": compute_outliner_loss,
+}
+SAMPLE_KINDS: dict[str, SampleKind] = {"locator": "tiles", "refiner": "crops", "outliner": "outlines"}
 WARMUP_STEP_COUNT = 100
 SAVE_INTERVAL_STEPS = 500
 

@@ -59,7 +59,7 @@ def sample_boule_finish(rng: Random) -> Material:
 
 
 def sample_boule_material(rng: Random, dust_color: Vector) -> Material:
-    material = sample_boule_finish(rng)
+    material = sample_boule_finish(rng)._replace(fresnel_strength=rng.choice([0.0, rng.random()]))
     is_worn = rng.random() < (0.35 if material.roughness < 0.12 else 0.75)
     if is_worn:
         material = material._replace(mottling=rng.uniform(0, 0.16), bump=sample_log_uniform(rng, 0.004, 0.06))

@@ -47,6 +47,8 @@ class Material(NamedTuple):
     groove_width: float = 0.02
     groove_color: Vector = ZERO
     emission: float = 0.0
+    fresnel_strength: float = 1.0
+    """Dust and scratches weaken the reflection at grazing angles."""
 
 
 class Primitive(NamedTuple):

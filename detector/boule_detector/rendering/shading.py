@@ -206,5 +206,6 @@ def shade_primitive(
         reflection = add_scaled(
             reflection, trace_reflection(world, occluders, point, ray, roughness), 1.0 / ray_count
         )
-    fresnel = mix(specular, ONE, (1.0 - cosine) ** 5 * saturate(1.0 - 2.0 * roughness))
+    grazing_weight = (1.0 - cosine) ** 5 * saturate(1.0 - 2.0 * roughness) * primitive["fresnel_strength"]
+    fresnel = mix(specular, ONE, grazing_weight)
     return add(radiance, multiply(fresnel, reflection))

@@ -16,6 +16,7 @@ from boule_detector.rendering.vectors import (
     add_scaled,
     compile_kernel,
     dot,
+    multiply,
     normalize,
     read_vector,
     scale,
@@ -73,6 +74,13 @@ def select_primitives(world: World, camera: Camera, ray: Vector, lists: IndexArr
 
 
 @compile_kernel
+def encode_gamma(radiance: Vector) -> Vector:
+    """Samples are averaged after gamma encoding, as they are when the app reduces a photo."""
+    red, green, blue = scale(radiance, min(1.0, MAX_RADIANCE / (max(radiance) + 1e-6)))
+    return (math.sqrt(max(red, 0.0)), math.sqrt(max(green, 0.0)), math.sqrt(max(blue, 0.0)))
+
+
+@compile_kernel
 def trace_pixel(
     world: World, camera: Camera, lists: tuple[IndexArray, IndexArray, IndexArray], column: int, row: int
 ) -> Vector:
@@ -97,10 +105,10 @@ def trace_pixel(
                         world, reflected, index, point, scale(ray, -1.0), footprint_mm, seed
                     )
                     shaded_index = index
-                total = add_scaled(total, radiance, 0.25 * min(1.0, MAX_RADIANCE / (max(radiance) + 1e-6)))
+                total = add_scaled(total, encode_gamma(radiance), 0.25)
                 hit_count += 1
     if hit_count == 4:
-        return total
+        return multiply(total, total)
     distance = compute_ground_distance(camera, center_ray)
     if distance == NO_HIT:
         background = sample_sky(world.lighting, center_ray, 0)
@@ -109,7 +117,8 @@ def trace_pixel(
         background = shade_ground(
             world, shadow_casters, add_scaled(camera.position, center_ray, distance), footprint_mm
         )
-    return add_scaled(total, background, 1.0 - 0.25 * hit_count)
+    total = add_scaled(total, encode_gamma(background), 1.0 - 0.25 * hit_count)
+    return multiply(total, total)
 
 
 @compile_kernel

@@ -1,4 +1,4 @@
-export type ModelName = 'locator' | 'refiner';
+export type ModelName = 'locator' | 'refiner' | 'outliner';
 
 export interface Model {
   /** Runs the model on RGBA bytes. The caller owns the output, and must await one run before the next. */

@@ -4,6 +4,7 @@ import { deviceModelRuntime } from './deviceModelRuntime';
 
 jest.mock('@assets/models/locator.tflite', () => 1);
 jest.mock('@assets/models/refiner.tflite', () => 2);
+jest.mock('@assets/models/outliner.tflite', () => 3);
 jest.mock('expo-asset', () => ({
   Asset: {
     fromModule: (assetId) => ({

@@ -5,8 +5,9 @@ import type { Circle } from '../geometry/types';
 import { DetectionError } from './DetectionError';
 import { findCandidates, findSphereUnder } from './findCandidates';
 import { locateProposals } from './locateProposals';
+import { traceOutline } from './refineCircle';
 import { selectCircles } from './selectCircles';
-import type { Detection } from './types';
+import type { DetectedCircle, Detection } from './types';
 
 export interface DetectorServices {
   imageDecoder: ImageDecoder;
@@ -23,6 +24,8 @@ export interface Detector {
   /** Calls `read` with the decoded photo, which is decoded only if it is not the last one. Needs no model. */
   readPhoto<Result>(photoUri: string, read: (photo: DecodedPhoto) => Result): Promise<Result>;
 }
+
+const MAX_CERTAIN_ERROR_RATIO = 0.04;
 
 function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
@@ -61,11 +64,17 @@ export function createDetector({ imageDecoder, modelRuntime }: DetectorServices)
     }
   }
 
+  async function traceCircle(photo: DecodedPhoto, circle: DetectedCircle): Promise<DetectedCircle> {
+    const { x, y, r, errorRatio } = await traceOutline(photo, await getModel('outliner'), circle);
+    return { x, y, r, isUncertain: circle.isUncertain || errorRatio > MAX_CERTAIN_ERROR_RATIO };
+  }
+
   return {
     loadModels: () =>
       enqueueTask(async () => {
         await getModel('locator');
         await getModel('refiner');
+        await getModel('outliner');
       }),
 
     detectCircles: (photoUri) =>
@@ -75,7 +84,12 @@ export function createDetector({ imageDecoder, modelRuntime }: DetectorServices)
         const proposals = await locateProposals(photo, await getModel('locator'));
         await yieldToEventLoop();
         const candidates = await findCandidates(photo, await getModel('refiner'), proposals);
-        return { photoSize: { width: photo.width, height: photo.height }, ...selectCircles(candidates) };
+        await yieldToEventLoop();
+        const selected = selectCircles(candidates);
+        const jack = selected.jack && (await traceCircle(photo, selected.jack));
+        const boules: DetectedCircle[] = [];
+        for (const boule of selected.boules) boules.push(await traceCircle(photo, boule));
+        return { photoSize: { width: photo.width, height: photo.height }, jack, boules };
       }),
 
     readPhoto: (photoUri, read) =>
@@ -86,7 +100,10 @@ export function createDetector({ imageDecoder, modelRuntime }: DetectorServices)
     snapCircle: (photoUri, approximateCircle) =>
       enqueueTask(async () => {
         const photo = lastPhoto?.uri === photoUri ? lastPhoto.photo : await decodePhoto(photoUri);
-        return findSphereUnder(photo, await getModel('refiner'), approximateCircle);
+        const sphere = await findSphereUnder(photo, await getModel('refiner'), approximateCircle);
+        if (sphere === null) return null;
+        const { x, y, r } = await traceOutline(photo, await getModel('outliner'), sphere);
+        return { x, y, r };
       }),
   };
 }

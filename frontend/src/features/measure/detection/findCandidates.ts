@@ -3,7 +3,7 @@ import type { Model } from '@/services/modelRuntime/ModelRuntime';
 
 import type { Circle } from '../geometry/types';
 import { computeCenterGap, computeSphereProbability, mergeDuplicates } from './candidates';
-import { confirmCircle, refineCircle } from './refineCircle';
+import { refineCircle } from './refineCircle';
 import type { Candidate, Proposal } from './types';
 
 const MIN_SCREENING_PROBABILITY = 0.15;
@@ -15,7 +15,7 @@ function isInsidePhoto({ x, y }: Circle, photo: DecodedPhoto): boolean {
   return x >= 0 && y >= 0 && x <= photo.width && y <= photo.height;
 }
 
-/** Screens every proposal with one run of the refiner, and spends two more on each distinct survivor. */
+/** Screens every proposal with one run of the refiner, and spends another on each distinct survivor. */
 export async function findCandidates(
   photo: DecodedPhoto,
   refiner: Model,
@@ -23,12 +23,18 @@ export async function findCandidates(
 ): Promise<Candidate[]> {
   const screened: Candidate[] = [];
   for (const proposal of proposals) {
-    const candidate = { ...proposal, ...(await refineCircle(photo, refiner, proposal)) };
+    const candidate = { ...proposal, ...(await refineCircle(photo, refiner, proposal, false)) };
     if (computeSphereProbability(candidate) >= MIN_SCREENING_PROBABILITY) screened.push(candidate);
   }
   const confirmed: Candidate[] = [];
   for (const candidate of mergeDuplicates(screened)) {
-    confirmed.push({ ...candidate, ...(await confirmCircle(photo, refiner, candidate)) });
+    const second = await refineCircle(photo, refiner, candidate, true);
+    confirmed.push({
+      ...second,
+      score: candidate.score,
+      bouleProbability: (candidate.bouleProbability + second.bouleProbability) / 2,
+      jackProbability: (candidate.jackProbability + second.jackProbability) / 2,
+    });
   }
   return mergeDuplicates(confirmed).filter((candidate) => isInsidePhoto(candidate, photo));
 }

@@ -47,13 +47,19 @@ it('marks the jack as uncertain when it has an equally likely rival', () => {
   expect(selectCircles([...BOULES, createJack(450), createJack(550)]).jack.isUncertain).toBe(true);
 });
 
-it.each([
-  { name: 'a doubtful class', overrides: { bouleProbability: 0.6 } },
-  { name: 'an imprecise outline', overrides: { errorRatio: 0.1 } },
-])('marks a boule with $name as uncertain', ({ overrides }) => {
-  const { boules } = selectCircles([...BOULES, createBoule(500, overrides)]);
+it('marks a boule on which both networks are doubtful as uncertain', () => {
+  const { boules } = selectCircles([
+    ...BOULES,
+    createBoule(500, { bouleProbability: 0.8, score: 0.6, errorRatio: 0.025 }),
+  ]);
 
   expect(boules.filter((boule) => boule.isUncertain)).toMatchObject([{ x: 500 }]);
+});
+
+it('rejects a shadow with a low heatmap score and an imprecise outline', () => {
+  const shadow = createBoule(500, { bouleProbability: 0.7, score: 0.3, errorRatio: 0.06 });
+
+  expect(selectCircles([...BOULES, shadow]).boules).toHaveLength(2);
 });
 
 it('keeps the 12 likeliest boules', () => {

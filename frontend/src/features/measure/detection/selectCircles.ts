@@ -6,7 +6,6 @@ const MIN_REFERENCE_PROBABILITY = 0.8;
 const MIN_BOULE_PROBABILITY = 0.5;
 const MIN_JACK_PROBABILITY = 0.5;
 const MIN_CERTAIN_PROBABILITY = 0.9;
-const MAX_CERTAIN_ERROR_RATIO = 0.05;
 
 /** Standard deviations of the logarithm of a radius about its expected value. */
 const BOULE_SIZE_DEVIATION = 0.12;
@@ -81,12 +80,12 @@ function applySizeEvidence(candidate: Candidate, candidates: readonly Candidate[
   return { ...candidate, bouleProbability: boule / total, jackProbability: jack / total };
 }
 
-function toDetectedCircle({ x, y, r, errorRatio }: Candidate, probability: number): DetectedCircle {
+function toDetectedCircle({ x, y, r }: Candidate, probability: number): DetectedCircle {
   return {
     x,
     y,
     r,
-    isUncertain: probability < MIN_CERTAIN_PROBABILITY || errorRatio > MAX_CERTAIN_ERROR_RATIO,
+    isUncertain: probability < MIN_CERTAIN_PROBABILITY,
   };
 }
 

@@ -14,12 +14,15 @@ export interface Proposal extends Circle {
   score: number;
 }
 
-/** The refiner's estimate for one circle. What the two probabilities leave is the background's. */
-export interface Refinement extends Circle {
-  bouleProbability: number;
-  jackProbability: number;
+export interface Outline extends Circle {
   /** Expected error of the centre and radius, as a fraction of the radius. */
   errorRatio: number;
+}
+
+/** The refiner's estimate for one circle. What the two probabilities leave is the background's. */
+export interface Refinement extends Outline {
+  bouleProbability: number;
+  jackProbability: number;
 }
 
 /** A refined proposal. */
