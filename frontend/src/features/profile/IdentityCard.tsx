@@ -13,7 +13,7 @@ import { LevelDots } from '@/components/LevelDots';
 import { Text } from '@/components/Text';
 
 /** Relative to the screen's width, so that every phone shows the same part of the scene. */
-const ILLUSTRATION_HEIGHT_RATIO = 0.52;
+const ILLUSTRATION_HEIGHT_RATIO = 0.5;
 
 export function IdentityCard({ profile }: { profile: Schemas['Profile'] }): ReactElement {
   const { t } = useTranslation();
