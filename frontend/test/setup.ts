@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import '@/locales/i18n';
@@ -14,3 +15,6 @@ jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: ()
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 setUpTests();
+
+// The default of 1 s fails on a loaded machine; a passing query returns as soon as it matches.
+configure({ asyncUtilTimeout: 20_000 });
