@@ -6,7 +6,6 @@ import { expect, setPreviewSettings } from '../support/fixtures';
 import {
   createField,
   createGuests,
-  createIsolatedPosition,
   getGameCards,
   getLocalDate,
   publishGame,
@@ -15,6 +14,7 @@ import {
 } from '../support/games';
 import { pressButton } from '../support/signIn';
 
+const TOWN_WITHOUT_GAMES = { lat: 44.518, lng: 3.5 };
 const LONG_FIELD_NAME = 'Boulodrome municipal Jean-Baptiste Poquelin de Saint-Rémy';
 
 /** Each language has its own town, since the two projects may run at once. */
@@ -132,7 +132,7 @@ test('signed out, without location', async ({ page, t, openApp }) => {
 });
 
 test('loading, error and empty', async ({ page, t, openApp, organizer }) => {
-  const position = createIsolatedPosition();
+  const position = TOWN_WITHOUT_GAMES;
   await createField(organizer, { ...position, lat: position.lat + 0.01 });
   await page.route(/\/games\?/, () => undefined);
   await openApp({ path: '/games', account: organizer, settings: { position } });

@@ -35,7 +35,7 @@ export const games: typeof english = {
   },
   view: { label: 'Affichage', list: 'Liste', map: 'Carte' },
   area: {
-    near: '{{town}} et alentours',
+    near: '{{town}}',
     nearMe: 'Autour de vous',
     change: '{{area}}. Changer de lieu',
     title: 'Où jouez-vous ?',

@@ -11,10 +11,17 @@ import { Text } from '@/components/Text';
 interface ParticipantRowProps extends PropsWithChildren {
   participant: Schemas['Participant'];
   isViewer: boolean;
+  /** Moves the level under the name, to leave room for the trailing control. */
+  isEditable: boolean;
 }
 
 /** `children` is the row's trailing control. */
-export function ParticipantRow({ participant, isViewer, children }: ParticipantRowProps): ReactElement {
+export function ParticipantRow({
+  participant,
+  isViewer,
+  isEditable,
+  children,
+}: ParticipantRowProps): ReactElement {
   const { t } = useTranslation();
   const name = participant.name ?? t('games.detail.formerPlayer');
   return (
@@ -31,11 +38,14 @@ export function ParticipantRow({ participant, isViewer, children }: ParticipantR
             {participant.isGuest && <Badge label={t('games.detail.guest')} />}
             {participant.status === 'invited' && <Badge tone="warning" label={t('games.detail.invited')} />}
           </View>
-          <Text variant="caption" color="textMuted">
-            {t(`common.roles.${participant.role}`)}
-          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
+            {isEditable && <LevelDots level={participant.level} />}
+            <Text variant="caption" color="textMuted">
+              {t(`common.roles.${participant.role}`)}
+            </Text>
+          </View>
         </View>
-        <LevelDots level={participant.level} />
+        {!isEditable && <LevelDots level={participant.level} />}
       </View>
       {children}
     </View>

@@ -34,9 +34,9 @@ export function PlayersSection({ game, isUpcoming }: PlayersSectionProps): React
   const { permissions, spotsLeft, maxPlayers } = game;
   const playerCount = getReservedCount(game);
 
-  function renderControl(participant: Participant): ReactElement {
+  function renderControl(participant: Participant): ReactElement | null {
     const name = participant.name ?? t('games.detail.formerPlayer');
-    if (participant.isOrganizer) return <View className="w-11" />;
+    if (participant.isOrganizer) return null;
     return participant.isGuest ? (
       <IconButton
         variant="plain"
@@ -88,6 +88,7 @@ export function PlayersSection({ game, isUpcoming }: PlayersSectionProps): React
           <ParticipantRow
             key={participant.id}
             participant={participant}
+            isEditable={permissions.canEdit}
             isViewer={participant.profileId === profile?.id}
           >
             {permissions.canEdit && renderControl(participant)}

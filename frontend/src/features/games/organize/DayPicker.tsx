@@ -21,11 +21,11 @@ interface DayPickerProps {
   onOpenCalendar: () => void;
 }
 
-/** The next days, and a calendar button. A date outside them replaces the last one. */
+/** The next days, and a calendar button. A date outside them replaces the last two. */
 export function DayPicker({ today, value, onChange, onOpenCalendar }: DayPickerProps): ReactElement {
   const { t, i18n } = useTranslation();
   const nextDays = range(SHORTCUT_COUNT).map((dayCount) => addDays(today, dayCount));
-  const days = nextDays.includes(value) ? nextDays : [...nextDays.slice(0, -1), value];
+  const days = nextDays.includes(value) ? nextDays : [...nextDays.slice(0, -2), value];
 
   return (
     <View className="flex-row gap-1.5">
@@ -39,7 +39,7 @@ export function DayPicker({ today, value, onChange, onOpenCalendar }: DayPickerP
             onPress={() => onChange(day)}
             className={clsx(
               TILE_CLASS,
-              nextDays.includes(day) ? 'flex-1' : 'px-2',
+              nextDays.includes(day) ? 'flex-1' : 'flex-[2]',
               getSelectionClass(day === value),
             )}
           >
