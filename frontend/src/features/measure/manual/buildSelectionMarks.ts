@@ -21,7 +21,7 @@ export function buildSelectionMarks(circle: Circle, viewport: Size): Mark[] {
       kind: 'circle',
       ...handlePoint,
       r: HANDLE_RADIUS_PT,
-      fillColor: colors.primary,
+      fillColor: colors.surface,
       ...stroke,
     }),
   ];

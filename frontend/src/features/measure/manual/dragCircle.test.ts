@@ -39,6 +39,9 @@ it('grabs the nearer of a jack and a boule that touch', () => {
   expect(startCircleDrag({ x: jack.x + 20, y: jack.y }, state).id).toBe(0);
 });
 
-it('puts the handle on the left near the right edge', () => {
-  expect(getHandlePoint({ x: 370, y: 100, r: 10 }, viewport).x).toBeLessThan(370);
+it.each([
+  { obstacle: 'the right edge', x: 370, y: 100 },
+  { obstacle: 'the zoom buttons', x: 300, y: 350 },
+])('puts the handle on the left near $obstacle', ({ x, y }) => {
+  expect(getHandlePoint({ x, y, r: 10 }, viewport).x).toBeLessThan(x);
 });

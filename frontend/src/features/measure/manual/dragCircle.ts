@@ -16,8 +16,8 @@ import type { CircleId, Scene } from '../scene/types';
 export const MIN_TOUCH_RADIUS_PT = 26;
 const HANDLE_TOUCH_RADIUS_PT = 22;
 const HANDLE_GAP_PT = 24;
-/** The zoom buttons occupy this much of the viewport's right side. */
-const RIGHT_INSET_PT = 52;
+/** The viewport's bottom-right corner, where the zoom buttons would cover the handle. */
+const ZOOM_CORNER_SIZE = { width: 52, height: 124 };
 /** Keeps the handle's touch area from taking over a small circle's. */
 const MIN_HANDLE_DISTANCE_PT = MIN_TOUCH_RADIUS_PT + HANDLE_TOUCH_RADIUS_PT;
 
@@ -39,7 +39,8 @@ interface StageState {
 /** The resize handle of a projected circle: on its right, or on its left near the viewport's edge. */
 export function getHandlePoint(circle: Circle, viewport: Size): Point {
   const distance = Math.max(circle.r + HANDLE_GAP_PT, MIN_HANDLE_DISTANCE_PT);
-  const isRightSideFree = circle.x + distance + HANDLE_TOUCH_RADIUS_PT <= viewport.width - RIGHT_INSET_PT;
+  const rightInsetPt = circle.y > viewport.height - ZOOM_CORNER_SIZE.height ? ZOOM_CORNER_SIZE.width : 0;
+  const isRightSideFree = circle.x + distance + HANDLE_TOUCH_RADIUS_PT <= viewport.width - rightInsetPt;
   return { x: circle.x + (isRightSideFree ? distance : -distance), y: circle.y };
 }
 
