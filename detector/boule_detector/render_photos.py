@@ -46,8 +46,8 @@ def sample_photo_view(rng: Random, library: TextureLibrary, is_oblique: bool) ->
 
 
 def compute_distance_mm(jack: Primitive, boule: Primitive) -> float:
-    """Return the horizontal edge-to-edge gap, as seen from straight above."""
-    return max(0.0, math.dist(jack.center[:2], boule.center[:2]) - jack.semi_axes[0] - boule.semi_axes[0])
+    """Return the gap between the two surfaces, as a tape would measure it."""
+    return max(0.0, math.dist(jack.center, boule.center) - jack.semi_axes[0] - boule.semi_axes[0])
 
 
 def describe_photo(rng: Random, scene: Scene, camera: Camera) -> dict[str, object]:

@@ -1,4 +1,4 @@
-import { BOULE_DIAMETER_MM, JACK_DIAMETER_MM, TOUCHING_DISTANCE_MM } from './constants';
+import { BOULE_DIAMETER_MM, CENTER_HEIGHT_GAP_MM, JACK_DIAMETER_MM, TOUCHING_DISTANCE_MM } from './constants';
 import { computeMeanDiameter, correctForPose, type SceneCircles } from './correctForPose';
 import type { CameraPose, PhotoSize } from './types';
 
@@ -29,8 +29,9 @@ export function computeDistances(input: DistanceInput): Distances {
   const corrected = correctForPose(input, input.photoSize, input.pose);
   const { jack, boules } = corrected ?? input;
   const mmPerPx = BOULE_DIAMETER_MM / computeMeanDiameter(boules);
+  const heightGapPx = corrected === null ? 0 : CENTER_HEIGHT_GAP_MM / mmPerPx;
   const distancesMm = boules.map((boule) => {
-    const centerGapPx = Math.hypot(boule.x - jack.x, boule.y - jack.y);
+    const centerGapPx = Math.hypot(boule.x - jack.x, boule.y - jack.y, heightGapPx);
     return Math.max(0, (centerGapPx - jack.r - boule.r) * mmPerPx);
   });
   return { distancesMm, mmPerPx, isApproximate: corrected === null };

@@ -1,5 +1,7 @@
 export const BOULE_DIAMETER_MM = 73;
 export const JACK_DIAMETER_MM = 30;
+/** How much higher a boule's centre is than the jack's. */
+export const CENTER_HEIGHT_GAP_MM = (BOULE_DIAMETER_MM - JACK_DIAMETER_MM) / 2;
 export const MAX_BOULE_COUNT = 12;
 
 /** A boule nearer to the jack than this reads "touching". */

@@ -1,8 +1,8 @@
 import {
   BOULE_DIAMETER_MM,
+  CENTER_HEIGHT_GAP_MM,
   DEFAULT_FOCAL_LENGTH_35MM,
   FULL_FRAME_DIAGONAL_MM,
-  JACK_DIAMETER_MM,
 } from './constants';
 import type { CameraPose, Circle, PhotoSize, Vector3 } from './types';
 
@@ -71,6 +71,6 @@ export function correctForPose(scene: SceneCircles, size: PhotoSize, pose: Camer
 
   // The jack's centre is lower than the boules' centres, so its ray travels further.
   const bouleDepthMm = (focalLengthPx * BOULE_DIAMETER_MM) / computeMeanDiameter(boules);
-  const depthRatio = 1 + (BOULE_DIAMETER_MM - JACK_DIAMETER_MM) / 2 / bouleDepthMm;
+  const depthRatio = 1 + CENTER_HEIGHT_GAP_MM / bouleDepthMm;
   return { jack: { x: jack.x * depthRatio, y: jack.y * depthRatio, r: jack.r * depthRatio }, boules };
 }
