@@ -8,18 +8,21 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 const VARIANTS = {
-  primary: { faceClass: 'bg-primary', edgeClass: 'bg-primary-border', color: 'text' },
-  secondary: { faceClass: 'bg-surface', edgeClass: 'bg-border', color: 'text' },
-  danger: { faceClass: 'bg-danger', edgeClass: 'bg-team-b-border', color: 'surface' },
-  quiet: { faceClass: '', edgeClass: '', color: 'textMuted' },
-  quietDanger: { faceClass: '', edgeClass: '', color: 'danger' },
-  disabled: { faceClass: 'bg-surface-muted', edgeClass: 'bg-surface-muted', color: 'textMuted' },
-} as const satisfies Record<string, { faceClass: string; edgeClass: string; color: ColorName }>;
+  primary: { colorClass: 'border-primary-border bg-primary', color: 'text' },
+  secondary: { colorClass: 'border-border bg-surface', color: 'text' },
+  danger: { colorClass: 'border-team-b-border bg-danger', color: 'surface' },
+  quiet: { colorClass: 'border-transparent', color: 'textMuted' },
+  quietDanger: { colorClass: 'border-transparent', color: 'danger' },
+  disabled: { colorClass: 'border-surface-muted bg-surface-muted', color: 'textMuted' },
+} as const satisfies Record<string, { colorClass: string; color: ColorName }>;
 
 const SIZES = {
-  large: { faceClass: 'min-h-[49px] px-3', textVariant: 'subtitle' },
-  small: { faceClass: 'min-h-[37px] px-3.5', textVariant: 'label' },
+  large: { contentClass: 'min-h-[49px] px-3', textVariant: 'subtitle' },
+  small: { contentClass: 'min-h-[37px] px-3.5', textVariant: 'label' },
 } as const;
+
+/** Lowers the button by the height that its bottom border loses, so that its siblings do not move. */
+const PRESSED_CLASS = 'active:top-[3px] active:mb-[3px] active:border-b-2';
 
 export interface ButtonProps {
   label: string;
@@ -46,36 +49,34 @@ export function Button({
   isLoading = false,
   className,
 }: ButtonProps): ReactElement {
-  const { faceClass, edgeClass, color } = VARIANTS[isDisabled ? 'disabled' : variant];
+  const { colorClass, color } = VARIANTS[isDisabled ? 'disabled' : variant];
+  const { contentClass, textVariant } = SIZES[size];
+  const isPressable = !isDisabled && !isLoading;
+  // No child may have `grow`: on a phone, Yoga would extend the button to all the available height.
   return (
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
+      disabled={!isPressable}
       onPress={onPress}
-      className={className}
-    >
-      {({ pressed }) => (
-        <View className={clsx('grow rounded-control p-0.5', edgeClass, pressed ? 'mt-[3px]' : 'pb-[5px]')}>
-          <View
-            className={clsx(
-              'grow flex-row items-center justify-center gap-2 rounded-[14px] py-1',
-              faceClass,
-              SIZES[size].faceClass,
-            )}
-          >
-            {isLoading ? (
-              <ActivityIndicator color={colors[color]} aria-hidden />
-            ) : (
-              icon && <Icon name={icon} color={color} />
-            )}
-            <Text variant={SIZES[size].textVariant} color={color} className="shrink text-center">
-              {label}
-            </Text>
-          </View>
-        </View>
+      className={clsx(
+        'justify-center rounded-control border-2 border-b-[5px]',
+        colorClass,
+        isPressable && PRESSED_CLASS,
+        className,
       )}
+    >
+      <View className={clsx('flex-row items-center justify-center gap-2 py-1', contentClass)}>
+        {isLoading ? (
+          <ActivityIndicator color={colors[color]} aria-hidden />
+        ) : (
+          icon && <Icon name={icon} color={color} />
+        )}
+        <Text variant={textVariant} color={color} className="shrink text-center">
+          {label}
+        </Text>
+      </View>
     </Pressable>
   );
 }
