@@ -5,6 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { parseApiUrl } from './config/parseApiUrl';
 import englishPermissions from './config/permissions.en.json';
+import { withoutPushEntitlement } from './config/withoutPushEntitlement';
 import { colors } from './src/constants/theme';
 
 const APP_ID = 'app.pitchoun';
@@ -35,14 +36,21 @@ const config: ExpoConfig = {
     // A backup would copy the session token and the measurement photos off the phone.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: colors.sky },
-    // Without it, Android 12 and later deliver accelerometer samples at about 5 Hz.
-    permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
+    permissions: [
+      // Without it, Android 12 and later deliver accelerometer samples at about 5 Hz.
+      'android.permission.HIGH_SAMPLING_RATE_SENSORS',
+      // Without it, Android 12 and later can deliver a reminder up to an hour late.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+    ],
     blockedPermissions: [
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.RECORD_AUDIO',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      // Dependencies of expo-notifications add these, for remote notifications and install attribution.
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
     intentFilters: [
       {
@@ -60,7 +68,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-asset',
     'expo-font',
-    ['expo-localization', { supportedLocales: ['en', 'fr'] }],
+    // A right-to-left system language would otherwise mirror the map and the measurement overlay.
+    ['expo-localization', { supportedLocales: ['en', 'fr'], supportsRTL: false }],
     [
       'expo-splash-screen',
       { image: './assets/images/splash.png', imageWidth: 160, backgroundColor: colors.background },
@@ -96,4 +105,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withoutPushEntitlement(config);
