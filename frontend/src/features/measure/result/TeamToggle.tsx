@@ -31,6 +31,8 @@ export function TeamToggle({ boule, onChange }: TeamToggleProps): ReactElement {
             className="h-11 w-12 p-[3px] active:opacity-60"
           >
             <View
+              // Android loses the corner radius of a flattened view that gains a background.
+              collapsable={false}
               className={clsx(
                 'flex-1 items-center justify-center rounded-[13px]',
                 isSelected && TEAM_STYLES[team].className,
