@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   message: string;
@@ -20,6 +21,7 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { className, color } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role="alert"

@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { ConfirmSheet } from './ConfirmSheet';
 
@@ -10,10 +9,7 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElem
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasChanges, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
   return (
     <ConfirmSheet
       isOpen={blockedAction !== null}

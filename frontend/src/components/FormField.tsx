@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FormFieldProps {
   label: string;
@@ -12,6 +13,7 @@ export interface FormFieldProps {
 }
 
 export function FormField({ label, hint, error, children }: PropsWithChildren<FormFieldProps>): ReactElement {
+  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       <Text variant="label">{label}</Text>

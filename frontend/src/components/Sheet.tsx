@@ -8,12 +8,13 @@ import {
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, View } from 'react-native';
+import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, GUTTER_PT } from '@/constants/theme';
 
 import { IconButton } from './IconButton';
+import { useOpenSheetRegistration } from './SheetProvider';
 import { Text } from './Text';
 
 interface SheetProps extends PropsWithChildren {
@@ -42,7 +43,13 @@ function OpenSheet({
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
 
-  useEffect(() => modalRef.current?.present(), []);
+  useOpenSheetRegistration();
+
+  useEffect(() => {
+    // The keyboard of an input on the screen would cover the sheet.
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -77,6 +84,7 @@ function OpenSheet({
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={onClose}
           className="gap-4 px-4"
           style={{ paddingBottom: Math.max(insets.bottom, GUTTER_PT) }}
         >

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { renderWithProviders } from '@test/renderWithProviders';
+import { AccessibilityInfo } from 'react-native';
 
 import { TextField } from './TextField';
 
@@ -8,6 +9,12 @@ it('replaces the hint with the error', () => {
 
   expect(screen.getByText('Too short')).toBeOnTheScreen();
   expect(screen.queryByText('As on your licence')).toBeNull();
+});
+
+it('announces the error to screen readers', () => {
+  renderWithProviders(<TextField label="Name" error="Required" />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Required');
 });
 
 it('reveals a password on request', async () => {

@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { Toast, type ToastOptions } from '@/components/Toast';
 
@@ -15,6 +15,8 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => {
     if (!toast) return;
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(toast.message);
     const durationMs = toast.action || toast.tone === 'error' ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
     const timer = setTimeout(() => setToast(null), durationMs);

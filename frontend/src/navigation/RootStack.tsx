@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { SheetProvider } from '@/components/SheetProvider';
 import { ResetPasswordScreen } from '@/features/auth/ResetPasswordScreen';
 import { SignInScreen } from '@/features/auth/SignInScreen';
 import { GameDetailScreen } from '@/features/games/detail/GameDetailScreen';
@@ -30,7 +30,7 @@ const REFERRAL_PATHS: string[] = ['referral/:referralCode'];
 
 export const RootStack = createNativeStackNavigator({
   // Sheets render here, inside the navigator, so that their content can call useNavigation.
-  layout: ({ children }) => <BottomSheetModalProvider>{children}</BottomSheetModalProvider>,
+  layout: ({ children }) => <SheetProvider>{children}</SheetProvider>,
   screenOptions: { headerShown: false },
   screens: {
     Tabs: { screen: Tabs, linking: { path: '' } },

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Icon } from '@/components/Icon';
@@ -33,10 +33,6 @@ export function ViewfinderOverlay({ level, handsFree, captureStatus }: Viewfinde
   const dialSizePt = Math.min(DIAL_SIZE, Math.max(MIN_DIAL_SIZE_PT, heightPt - 2 * MESSAGE_AREA_HEIGHT_PT));
   const { indication, bubbleOffset } = level;
   const isCapturing = captureStatus === 'capturing';
-
-  useEffect(() => {
-    if (captureStatus === 'failed') AccessibilityInfo.announceForAccessibility(t('camera.captureFailed'));
-  }, [captureStatus, t]);
 
   return (
     <View

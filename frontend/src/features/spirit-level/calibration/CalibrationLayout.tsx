@@ -1,6 +1,6 @@
-import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import type { IconName } from '@/components/Icon';
@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
 
 interface CalibrationLayoutProps extends PropsWithChildren {
   illustration: ReactNode;
@@ -31,10 +32,8 @@ export function CalibrationLayout({
 }: CalibrationLayoutProps): ReactElement {
   const { t } = useTranslation();
 
-  // The page changes without a tap, while the player's hands are off the phone.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(error ?? `${title}. ${message}`);
-  }, [error, message, title]);
+  // The page changes without a tap, while the player's hands are off the phone. Banner announces `error`.
+  useAnnouncement(error ? undefined : `${title}. ${message}`);
 
   return (
     <Screen
