@@ -1,5 +1,5 @@
 import uniqBy from 'lodash/uniqBy';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -32,6 +32,9 @@ interface NewFieldInputsProps {
 export function NewFieldInputs({ form, origin, submitLabel }: NewFieldInputsProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { draft, errors, updateDraft } = form;
+  // `draft` reaches a sheet's content one render late, and a native input reverts a keystroke until then.
+  const [name, setName] = useState(draft.name);
+  const [address, setAddress] = useState(draft.address);
   const searchedAddress = useDebouncedValue(draft.address);
   const matches = useAddressMatches(searchedAddress, origin);
   const duplicateField = useDuplicateField(draft.position).data;
@@ -51,9 +54,12 @@ export function NewFieldInputs({ form, origin, submitLabel }: NewFieldInputsProp
         label={t('courts.form.name')}
         placeholder={t('courts.form.namePlaceholder')}
         maxLength={MAX_NAME_LENGTH}
-        value={draft.name}
+        value={name}
         error={errors.name}
-        onChangeText={(name) => updateDraft({ name })}
+        onChangeText={(text) => {
+          setName(text);
+          updateDraft({ name: text });
+        }}
       />
       <TextField
         label={t('courts.form.address')}
@@ -61,9 +67,12 @@ export function NewFieldInputs({ form, origin, submitLabel }: NewFieldInputsProp
         icon="search"
         autoCorrect={false}
         maxLength={MAX_ADDRESS_LENGTH}
-        value={draft.address}
+        value={address}
         error={errors.address}
-        onChangeText={(address) => updateDraft({ address, townId: null })}
+        onChangeText={(text) => {
+          setAddress(text);
+          updateDraft({ address: text, townId: null });
+        }}
       />
       {existingFields.length > 0 && (
         <FormField label={t('courts.form.existingFields')}>
