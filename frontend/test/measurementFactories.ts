@@ -1,3 +1,4 @@
+import { CENTER_HEIGHT_GAP_MM } from '@/features/measure/geometry/constants';
 import type { PhotoGeometry, Scene } from '@/features/measure/scene/types';
 
 /** A level phone. Its long focal length makes the view nearly orthographic. */
@@ -11,7 +12,7 @@ export function createScene(distancesMm: number[], teams = ''): Scene {
   const jack = { x: 750, y: 1000, r: 15, isUncertain: false };
   const boules = distancesMm.map((distanceMm, index) => {
     const angle = (2 * Math.PI * index) / distancesMm.length;
-    const centerGapPx = distanceMm + jack.r + 36.5;
+    const centerGapPx = Math.sqrt((distanceMm + jack.r + 36.5) ** 2 - CENTER_HEIGHT_GAP_MM ** 2);
     const letter = teams[index];
     return {
       x: jack.x + centerGapPx * Math.cos(angle),
