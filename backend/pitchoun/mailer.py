@@ -1,19 +1,32 @@
 """SMTP delivery, called only from the worker's sweeps."""
 
-from smtplib import SMTPDataError, SMTPRecipientsRefused
+import ssl
+from smtplib import SMTP, SMTPDataError, SMTPRecipientsRefused
 
 from flask import current_app
-from flask_mail import Message
-
-from pitchoun.extensions import mail
+from flask_mail import Connection, Message
 
 PERMANENT_FAILURE_STATUS = 500
+SMTP_TIMEOUT_SECONDS = 20
+
+
+class VerifiedConnection(Connection):
+    """Flask-Mail's own connection accepts any certificate and has no timeout."""
+
+    def configure_host(self) -> SMTP:
+        host = SMTP(self.mail.server, self.mail.port, timeout=SMTP_TIMEOUT_SECONDS)
+        if self.mail.use_tls:
+            host.starttls(context=ssl.create_default_context())
+        if self.mail.username and self.mail.password:
+            host.login(self.mail.username, self.mail.password)
+        return host
 
 
 def send_email(recipient: str, subject: str, body: str) -> bool:
     """Return False when delivery must be retried. A permanent refusal is logged and final."""
     try:
-        mail.send(Message(subject=subject, recipients=[recipient], body=body))
+        with VerifiedConnection(current_app.extensions["mail"]) as connection:
+            connection.send(Message(subject=subject, recipients=[recipient], body=body))
     except SMTPRecipientsRefused as error:
         return _handle_refusal(max(status for status, _ in error.recipients.values()))
     except SMTPDataError as error:
