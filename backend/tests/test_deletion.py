@@ -1,8 +1,14 @@
+from concurrent.futures import ThreadPoolExecutor
+from uuid import UUID
+
 import pytest
 from sqlalchemy import text
 
 from pitchoun.accounts.email_codes import send_pending_codes
+from pitchoun.accounts.models import Profile
 from pitchoun.extensions import db
+from pitchoun.games.access import lock_game
+from pitchoun.games.participants import reserve_spot
 from pitchoun.notifications.emails import send_pending_emails
 from tests.factories import (
     PASSWORD,
@@ -27,6 +33,13 @@ def dump_database():
         for table_name in db.metadata.tables
     )
     return "\n".join(row for table_rows in rows for row in table_rows).lower()
+
+
+def wait_until_blocked(future):
+    """Return once another connection waits for a lock of this transaction, or `future` is done."""
+    query = text("SELECT pid FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
+    while not future.done() and db.session.scalar(query) is None:
+        pass
 
 
 @pytest.fixture
@@ -134,3 +147,16 @@ def test_reservation_during_deletion_leaves_no_spot_taken(organizer, player):
     )
 
     assert get_game(organizer, game)["spotsLeft"] == 3
+
+
+def test_organizer_deletion_does_not_deadlock_with_a_reservation(app, organizer, player):
+    game_id = UUID(create_game(organizer)["id"])
+
+    with ThreadPoolExecutor() as executor, app.app_context():
+        lock_game(game_id)
+        deletion = executor.submit(organizer.delete, "/me")
+        wait_until_blocked(deletion)
+        reserve_spot(db.session.get(Profile, player.id), game_id, None)
+
+    assert deletion.result().status_code == 204
+    assert len(list_notifications(player, "game_cancelled")) == 1

@@ -16,8 +16,7 @@ ERASED_FIELD_NAME = "Pétanque"
 
 
 def delete_account(profile: Profile) -> None:
-    # This lock blocks new rows that reference the profile, such as a concurrent reservation.
-    db.session.execute(select(Profile.id).where(Profile.id == profile.id).with_for_update())
+    _lock_account_rows(profile)
     _leave_unfinished_games(profile)
     _erase_private_fields(profile)
     friend_notifications = (Notification.actor_id == profile.id) & Notification.game_id.is_(None)
@@ -25,6 +24,17 @@ def delete_account(profile: Profile) -> None:
     db.session.execute(delete(Account).where(Account.id == profile.auth_id))
     db.session.commit()
     disconnect_revoked_sockets()
+
+
+def _lock_account_rows(profile: Profile) -> None:
+    """Lock the profile last: other transactions reference it while they hold an account or a game.
+
+    The profile lock blocks new rows that reference it, such as a concurrent reservation.
+    """
+    db.session.execute(select(Account.id).where(Account.id == profile.auth_id).with_for_update())
+    game_ids = select(Game.id).join(Participant).where(Participant.profile_id == profile.id)
+    db.session.execute(game_ids.order_by(Game.id).with_for_update(of=Game, key_share=True))
+    db.session.execute(select(Profile.id).where(Profile.id == profile.id).with_for_update())
 
 
 def _leave_unfinished_games(profile: Profile) -> None:
