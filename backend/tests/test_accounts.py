@@ -1,3 +1,4 @@
+import unicodedata
 from datetime import timedelta
 from ipaddress import IPv6Address
 from uuid import uuid4
@@ -90,6 +91,17 @@ def test_login_ignores_case_and_surrounding_whitespace(anonymous):
     assert response.status_code == 200
 
 
+@pytest.mark.parametrize(("registered_form", "typed_form"), [("NFC", "NFD"), ("NFD", "NFC")])
+def test_password_matches_in_either_unicode_form(anonymous, registered_form, typed_form):
+    registration = build_registration(password=unicodedata.normalize(registered_form, "pétanque13"))
+    anonymous.post("/auth/register", registration)
+
+    password = unicodedata.normalize(typed_form, "pétanque13")
+    response = anonymous.post("/auth/login", {"email": registration["email"], "password": password})
+
+    assert response.status_code == 200
+
+
 @pytest.mark.parametrize("password", ["wrong password", ""])
 def test_wrong_password_and_unknown_email_get_the_same_error(anonymous, player, password):
     known = anonymous.post("/auth/login", {"email": player.email, "password": password})
@@ -160,6 +172,10 @@ def test_turning_discoverable_off_erases_the_position(player):
     set_discoverable(player)
 
     assert player.patch("/me", {"discoverable": False}).json["approxLat"] is None
+
+
+def test_position_is_not_stored_while_discoverable_is_off(player):
+    assert player.patch("/me", {"approxLat": 43.3, "approxLng": 5.37}).json["approxLat"] is None
 
 
 def test_playing_style_can_be_cleared(player):

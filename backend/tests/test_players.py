@@ -60,8 +60,8 @@ def test_hidden_player_is_not_found(player, stranger):
     assert player.get(f"/players/{stranger.id}").status_code == 404
 
 
-def test_hidden_co_player_is_shown_without_a_position(organizer, player):
-    player.patch("/me", {"approxLat": 43.3, "approxLng": 5.37})
+def test_hidden_co_player_is_shown_without_a_position(app, organizer):
+    player = create_user(app, approx_lat=43.3, approx_lng=5.37)
     create_game(organizer, [player])
 
     assert organizer.get(f"/players/{player.id}").json["approxLat"] is None

@@ -1,3 +1,4 @@
+import unicodedata
 from functools import cache
 
 from argon2 import PasswordHasher
@@ -10,7 +11,7 @@ _hasher = PasswordHasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)
 
 
 def hash_password(password: str) -> str:
-    return run_in_thread(lambda: _hasher.hash(password))
+    return run_in_thread(lambda: _hasher.hash(_normalize_password(password)))
 
 
 def verify_password(password_hash: str | None, password: str) -> bool:
@@ -19,11 +20,16 @@ def verify_password(password_hash: str | None, password: str) -> bool:
 
     def compare_hashes() -> bool:
         try:
-            return _hasher.verify(expected_hash, password)
+            return _hasher.verify(expected_hash, _normalize_password(password))
         except VerifyMismatchError:
             return False
 
     return run_in_thread(compare_hashes) and password_hash is not None
+
+
+def _normalize_password(password: str) -> str:
+    """Input methods encode an accented letter as one code point or as two."""
+    return unicodedata.normalize("NFC", password)
 
 
 @cache

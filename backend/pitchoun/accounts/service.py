@@ -86,7 +86,7 @@ def update_profile(profile: Profile, body: UpdateProfileRequest) -> None:
     changes = body.model_dump(exclude_none=True, exclude={"approx_lat", "approx_lng"})
     for name, value in changes.items():
         setattr(profile, name, value)
-    if body.discoverable is False:
+    if not profile.discoverable:
         profile.approx_lat = profile.approx_lng = None
     elif body.approx_lat is not None and body.approx_lng is not None:
         profile.approx_lat = round(body.approx_lat, POSITION_DECIMAL_COUNT)
