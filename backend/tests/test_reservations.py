@@ -137,6 +137,15 @@ def test_retry_adds_a_guest_once(organizer):
     assert add_guest(organizer, game, guest).json["playerNames"] == ["Léa", "Maël"]
 
 
+def test_retry_with_an_edited_form_updates_the_guest(organizer):
+    game, guest = create_game(organizer), build_guest("Mal")
+    add_guest(organizer, game, guest)
+
+    response = add_guest(organizer, game, guest | {"name": "Maël"})
+
+    assert response.json["playerNames"] == ["Léa", "Maël"]
+
+
 def test_guest_can_be_added_after_the_start_time(organizer, clock):
     game = create_game(organizer)
 

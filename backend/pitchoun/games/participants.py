@@ -52,10 +52,12 @@ def cancel_reservation(profile: Profile, game_id: UUID, invite_token: str | None
 def add_guest(organizer: Profile, game_id: UUID, guest: GuestInput) -> Game:
     game = access.lock_organized_game(game_id, organizer)
     access.require_not_cancelled(game)
-    if all(participant.id != guest.id for participant in game.participants):
-        access.require_free_spot(game)
-        attach_guest(game, guest)
-        lifecycle.publish_game(game, EventName.SPOTS_CHANGED)
+    if any(participant.id == guest.id for participant in game.participants):
+        # The form may have been edited between the lost response and the retry.
+        return update_guest(organizer, game_id, guest.id, UpdateGuestRequest.model_validate(guest))
+    access.require_free_spot(game)
+    attach_guest(game, guest)
+    lifecycle.publish_game(game, EventName.SPOTS_CHANGED)
     db.session.commit()
     return game
 
