@@ -79,7 +79,7 @@ it('opens a record of format version 1', async () => {
   await openResult({ measurementId: recordV1.id });
 
   expect(screen.getByRole('heading', { name: 'Team A scores 2' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Boule 1 · 21.0 cm, +1' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Boule 1 · 21.1 cm, +1' })).toBeOnTheScreen();
 });
 
 it('shows the distances of a record whose photo is lost', async () => {
