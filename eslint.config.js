@@ -52,7 +52,7 @@ module.exports = defineConfig([
   restrictImports(['frontend/**/*.{ts,tsx}'], [DEV_IMPORTS]),
   restrictImports(['frontend/src/features/**'], [DEV_IMPORTS, NAVIGATION_IMPORTS]),
   restrictImports(
-    ['frontend/src/{api,components,context,services}/**'],
+    ['frontend/src/{api,components,context,hooks,services,utils}/**'],
     [DEV_IMPORTS, NAVIGATION_IMPORTS, FEATURE_IMPORTS],
   ),
   restrictImports(

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { addDays } from '../../frontend/src/features/games/schedule/wallClock';
+import { addDays } from '../../frontend/src/features/schedule/wallClock';
 import { API_URL } from '../support/environment';
 import { expect } from '../support/fixtures';
 import {

@@ -3,7 +3,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import type { Schemas } from '../../frontend/src/api/types';
-import { addDays, getWallClock } from '../../frontend/src/features/games/schedule/wallClock';
+import { addDays, getWallClock } from '../../frontend/src/features/schedule/wallClock';
 import type { Position } from '../../frontend/src/services/location/LocationService';
 import { registerAccount, type Account } from './accounts';
 import { test as base } from './fixtures';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { getWallClock } from '../../frontend/src/features/games/schedule/wallClock';
+import { getWallClock } from '../../frontend/src/features/schedule/wallClock';
 import type { Account } from './accounts';
 
 export const MINUTE_MS = 60_000;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { colors, fonts, fontSizes, radii } from '@/constants/theme';
-import { parseWallClock, toLocalDate, toLocalTime } from '@/features/games/schedule/wallClock';
+import { parseWallClock, toLocalDate, toLocalTime } from '@/features/schedule/wallClock';
 import type { DatePickerProps } from '@/services/datePicker/DatePicker';
 
 const INPUT_STYLE = {

@@ -4,7 +4,7 @@ import type { Services } from '@/services/Services';
 
 import { createApiClient, type ApiClient } from './client';
 import { RealtimeClient } from './RealtimeClient';
-import { Store } from './Store';
+import { Store } from '@/utils/Store';
 import type { Schemas } from './types';
 
 export interface Connection {

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface BannerProps {
   message: string;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export interface FormFieldProps {
   label: string;

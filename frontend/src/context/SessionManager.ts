@@ -1,5 +1,5 @@
 import type { Connection } from '@/api/connection';
-import { Store } from '@/api/Store';
+import { Store } from '@/utils/Store';
 import type { Schemas } from '@/api/types';
 
 import type { AccountData } from './accountData';

@@ -15,8 +15,8 @@ import { useToast } from '@/context/ToastContext';
 
 import { createResetSchema } from './formSchemas';
 import { PASSWORD_INPUT_PROPS } from './inputProps';
-import { MascotNote } from './MascotNote';
-import { SubmitFooter } from './SubmitFooter';
+import { MascotNote } from '@/components/MascotNote';
+import { SubmitFooter } from '@/components/SubmitFooter';
 import { useServerErrors } from './useServerErrors';
 
 interface NewPasswordFormProps {

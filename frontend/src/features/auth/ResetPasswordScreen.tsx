@@ -11,9 +11,9 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 
 import { createCodeRequestSchema } from './formSchemas';
 import { EMAIL_INPUT_PROPS } from './inputProps';
-import { MascotNote } from './MascotNote';
+import { MascotNote } from '@/components/MascotNote';
 import { NewPasswordForm } from './NewPasswordForm';
-import { SubmitFooter } from './SubmitFooter';
+import { SubmitFooter } from '@/components/SubmitFooter';
 import { useServerErrors } from './useServerErrors';
 
 export function ResetPasswordScreen({ route }: StaticScreenProps<{ email: string }>): ReactElement {

@@ -15,7 +15,7 @@ import { useSession } from '@/context/SessionContext';
 
 import type { SignInValues } from './formSchemas';
 import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './inputProps';
-import { SubmitFooter } from './SubmitFooter';
+import { SubmitFooter } from '@/components/SubmitFooter';
 import { useServerErrors } from './useServerErrors';
 
 interface SignInFormProps {

@@ -16,8 +16,8 @@ import { useLanguage } from '@/locales/useLanguage';
 
 import type { SignUpValues } from './formSchemas';
 import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './inputProps';
-import { MascotNote } from './MascotNote';
-import { SubmitFooter } from './SubmitFooter';
+import { MascotNote } from '@/components/MascotNote';
+import { SubmitFooter } from '@/components/SubmitFooter';
 import { useServerErrors } from './useServerErrors';
 
 interface SignUpFormProps {

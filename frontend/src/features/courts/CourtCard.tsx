@@ -9,7 +9,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
-import { useOpenDirections } from '@/features/games/detail/useOpenDirections';
+import { useOpenDirections } from './useOpenDirections';
 import { MiniMap } from '@/features/map/MiniMap';
 import type { Coordinates } from '@/features/map/types';
 

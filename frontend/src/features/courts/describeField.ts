@@ -1,8 +1,8 @@
 import type { Field } from '@/api/types';
-import { computeDistanceKm } from '@/features/map/distance';
+import { computeDistanceKm } from '@/utils/distance';
 import type { Coordinates } from '@/features/map/types';
 
-import { formatDistanceKm } from './formatDistanceKm';
+import { formatDistanceKm } from '@/utils/formatDistanceKm';
 
 /** The distance from `origin`, marked with "≈" when the field's position is only its town's. */
 export function formatFieldDistance(field: Field, origin: Coordinates, locale: string): string {

@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
-import { computeDistanceKm } from '@/features/map/distance';
+import { computeDistanceKm } from '@/utils/distance';
 import type { Coordinates } from '@/features/map/types';
 
 /** Sorts nearest first. Without `origin`, the order is unchanged. */

@@ -12,9 +12,9 @@ import { Sheet } from '@/components/Sheet';
 import { SkeletonList } from '@/components/SkeletonList';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
-import { useDebouncedValue } from '@/context/useDebouncedValue';
-import { formatDistanceKm } from '@/features/courts/formatDistanceKm';
-import { computeDistanceKm } from '@/features/map/distance';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { formatDistanceKm } from '@/utils/formatDistanceKm';
+import { computeDistanceKm } from '@/utils/distance';
 
 import { useSearchArea } from './useSearchArea';
 

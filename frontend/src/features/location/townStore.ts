@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
-import { Store } from '@/api/Store';
+import { Store } from '@/utils/Store';
 
 const STORAGE_KEY = 'pitchoun.searchTown';
 const FORMAT_VERSION = 1;

@@ -3,7 +3,7 @@ import round from 'lodash/round';
 import { useState, useSyncExternalStore } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { computeDistanceKm } from '@/features/map/distance';
+import { computeDistanceKm } from '@/utils/distance';
 import type { LocationService, Position } from '@/services/location/LocationService';
 
 import type { PositionStatus } from './positionStore';

@@ -1,4 +1,4 @@
-import { convertToRadians, EARTH_RADIUS_KM } from './distance';
+import { convertToRadians, EARTH_RADIUS_KM } from '@/utils/distance';
 import type { Coordinates, Point } from './types';
 
 export const TILE_SIZE_PT = 256;

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { fitCameraToRadius, revealPoint } from './camera';
-import { computeDistanceKm } from './distance';
+import { computeDistanceKm } from '@/utils/distance';
 import { projectCoordinates } from './projection';
 import type { Coordinates, Size } from './types';
 import { useCamera, type CameraControls } from './useCamera';

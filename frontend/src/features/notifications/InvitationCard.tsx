@@ -11,8 +11,8 @@ import { Icon } from '@/components/Icon';
 import { LevelDots } from '@/components/LevelDots';
 import { Text } from '@/components/Text';
 import { useToast } from '@/context/ToastContext';
-import { DateTile } from '@/features/games/card/DateTile';
-import { useDescribeStart } from '@/features/games/schedule/useDescribeStart';
+import { DateTile } from '@/features/schedule/DateTile';
+import { useDescribeStart } from '@/features/schedule/useDescribeStart';
 
 import { AnswerButtons } from './AnswerButtons';
 

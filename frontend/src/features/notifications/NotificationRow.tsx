@@ -8,7 +8,7 @@ import type { Schemas } from '@/api/types';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { TONES, type Tone } from '@/components/tones';
-import { useNowMs } from '@/features/games/schedule/useNowMs';
+import { useNowMs } from '@/hooks/useNowMs';
 
 import { describeAge, describeNotification } from './describeNotification';
 

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import type { Schemas } from '@/api/types';
-import { createStartDescriber } from '@/features/games/schedule/describeStart';
-import { formatLocalDate } from '@/features/games/schedule/formatWallClock';
-import { toLocalDate } from '@/features/games/schedule/wallClock';
+import { createStartDescriber } from '@/features/schedule/describeStart';
+import { formatLocalDate } from '@/features/schedule/formatWallClock';
+import { toLocalDate } from '@/features/schedule/wallClock';
 
 const MINUTE_MS = 60_000;
 const MINUTES_PER_HOUR = 60;

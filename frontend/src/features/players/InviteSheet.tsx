@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ListRow';
 import { QueryErrorState } from '@/components/QueryErrorState';
 import { Sheet } from '@/components/Sheet';
 import { SkeletonList } from '@/components/SkeletonList';
-import { useDescribeStart } from '@/features/games/schedule/useDescribeStart';
+import { useDescribeStart } from '@/features/schedule/useDescribeStart';
 
 import { InviteButton } from './InviteButton';
 

@@ -7,7 +7,7 @@ import { Chip } from '@/components/Chip';
 import { LevelDots } from '@/components/LevelDots';
 import { Sheet } from '@/components/Sheet';
 import { LEVELS, ROLES } from '@/constants/players';
-import { OptionList, type Option } from '@/features/games/list/OptionList';
+import { OptionList, type Option } from '@/components/OptionList';
 
 const FILTER_NAMES = ['level', 'role'] as const;
 

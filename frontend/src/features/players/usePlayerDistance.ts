@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Player } from '@/api/types';
 import { useSearchArea } from '@/features/location/useSearchArea';
-import { computeDistanceKm } from '@/features/map/distance';
+import { computeDistanceKm } from '@/utils/distance';
 
 /** The distance to `player` in whole kilometres, the precision of a profile's position; null if unknown. */
 export function usePlayerDistance({ approxLat: lat, approxLng: lng }: Player): string | null {

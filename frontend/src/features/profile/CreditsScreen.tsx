@@ -8,7 +8,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Section } from '@/components/Section';
 import { useToast } from '@/context/ToastContext';
-import { MascotNote } from '@/features/auth/MascotNote';
+import { MascotNote } from '@/components/MascotNote';
 
 const CREDITS = {
   data: [

@@ -20,7 +20,7 @@ import { useSession } from '@/context/SessionContext';
 import { useToast } from '@/context/ToastContext';
 import { createDisplayNameSchema, type FormSchema } from '@/features/auth/formSchemas';
 import { NAME_INPUT_PROPS } from '@/features/auth/inputProps';
-import { SubmitFooter } from '@/features/auth/SubmitFooter';
+import { SubmitFooter } from '@/components/SubmitFooter';
 import { useServerErrors } from '@/features/auth/useServerErrors';
 
 const MAX_STYLE_LENGTH = 140;

@@ -7,7 +7,7 @@ import { ListCard } from '@/components/ListCard';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
-import { MascotNote } from '@/features/auth/MascotNote';
+import { MascotNote } from '@/components/MascotNote';
 
 const TOPICS = [
   { key: 'measuring', icon: 'camera' },

@@ -13,6 +13,7 @@ export const courts = {
   organizeHere: 'Organize here',
   organizeAt: 'Organize here: {{name}}',
   directionsTo: 'Directions to {{name}}',
+  directionsFailed: 'No map app could open this address.',
   noAreaTitle: 'Find a pitch near you',
   noFavoritesTitle: 'Where do you play?',
   noFavoritesMessage: 'Tap the star of a pitch to keep it here.',

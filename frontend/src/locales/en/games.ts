@@ -101,7 +101,6 @@ export const games = {
     organizedBy: 'Organized by {{name}}',
     approximate: 'Approximate position',
     directions: 'Directions',
-    directionsFailed: 'No map app could open this address.',
     players: 'Players',
     spotsLeftOf_zero: 'No spots left',
     spotsLeftOf_one: '{{count}} of {{maxPlayers}} spots left',

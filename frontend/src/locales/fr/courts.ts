@@ -15,6 +15,7 @@ export const courts: typeof english = {
   organizeHere: 'Organiser ici',
   organizeAt: 'Organiser ici : {{name}}',
   directionsTo: 'Itinéraire vers {{name}}',
+  directionsFailed: 'Aucune application de cartes n’a pu ouvrir cette adresse.',
   noAreaTitle: 'Trouvez un terrain proche',
   noFavoritesTitle: 'Où jouez-vous ?',
   noFavoritesMessage: 'Touchez l’étoile d’un terrain pour le garder ici.',

@@ -109,7 +109,6 @@ export const games: typeof english = {
     organizedBy: 'Organisée par {{name}}',
     approximate: 'Position approximative',
     directions: 'Itinéraire',
-    directionsFailed: 'Aucune application de cartes n’a pu ouvrir cette adresse.',
     players: 'Joueurs',
     spotsLeftOf_zero: 'Plus de place',
     spotsLeftOf_one: '{{count}} place libre sur {{maxPlayers}}',

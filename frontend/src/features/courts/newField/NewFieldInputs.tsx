@@ -10,12 +10,12 @@ import { Chip } from '@/components/Chip';
 import { FormField } from '@/components/FormField';
 import { ListCard } from '@/components/ListCard';
 import { TextField } from '@/components/TextField';
-import { useDebouncedValue } from '@/context/useDebouncedValue';
-import { computeDistanceKm } from '@/features/map/distance';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { computeDistanceKm } from '@/utils/distance';
 import type { Coordinates } from '@/features/map/types';
 
 import { FieldRow } from '../FieldRow';
-import { formatDistanceKm } from '../formatDistanceKm';
+import { formatDistanceKm } from '@/utils/formatDistanceKm';
 import { CurrentPositionButton } from './CurrentPositionButton';
 import type { NewFieldForm } from './useNewFieldForm';
 

@@ -10,10 +10,10 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { formatDistanceKm } from '@/features/courts/formatDistanceKm';
+import { formatDistanceKm } from '@/utils/formatDistanceKm';
 
 import { getReservedCount, getSpotsColor } from '../gameStatus';
-import { useDescribeStart } from '../schedule/useDescribeStart';
+import { useDescribeStart } from '@/features/schedule/useDescribeStart';
 import { AvatarStack } from './AvatarStack';
 import { GameHeading } from './GameHeading';
 

@@ -6,8 +6,8 @@ import type { Schemas } from '@/api/types';
 import { LevelDots } from '@/components/LevelDots';
 import { Text } from '@/components/Text';
 
-import type { StartLabels } from '../schedule/describeStart';
-import { DateTile } from './DateTile';
+import type { StartLabels } from '@/features/schedule/describeStart';
+import { DateTile } from '@/features/schedule/DateTile';
 
 interface GameHeadingProps {
   game: Schemas['GameCore'];

@@ -7,12 +7,12 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { FavoriteButton } from '@/features/courts/FavoriteButton';
-import { formatDistanceKm } from '@/features/courts/formatDistanceKm';
+import { formatDistanceKm } from '@/utils/formatDistanceKm';
 import { usePosition } from '@/features/location/usePosition';
-import { computeDistanceKm } from '@/features/map/distance';
+import { computeDistanceKm } from '@/utils/distance';
 import { MiniMap } from '@/features/map/MiniMap';
 
-import { useOpenDirections } from './useOpenDirections';
+import { useOpenDirections } from '@/features/courts/useOpenDirections';
 
 export function FieldCard({ field }: { field: Schemas['Field'] }): ReactElement {
   const { t, i18n } = useTranslation();

@@ -13,8 +13,8 @@ import { OpenMatchButton } from '@/features/matches/game/OpenMatchButton';
 import { GamePhotosSection } from '@/features/photos/GamePhotosSection';
 
 import { getGameStatus, getReservedCount } from '../gameStatus';
-import { useDescribeStart } from '../schedule/useDescribeStart';
-import { useNowMs } from '../schedule/useNowMs';
+import { useDescribeStart } from '@/features/schedule/useDescribeStart';
+import { useNowMs } from '@/hooks/useNowMs';
 import { useReserve } from '../useReserve';
 import { CancelReservationSheet } from './confirmSheets';
 import { FieldCard } from './FieldCard';

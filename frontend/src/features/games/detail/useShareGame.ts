@@ -4,7 +4,7 @@ import type { Schemas } from '@/api/types';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 
-import { useDescribeStart } from '../schedule/useDescribeStart';
+import { useDescribeStart } from '@/features/schedule/useDescribeStart';
 
 /** Returns `shareGame`, which opens the share sheet, or undefined when the viewer has no invite link. */
 export function useShareGame(game: Schemas['GameDetail']): (() => void) | undefined {

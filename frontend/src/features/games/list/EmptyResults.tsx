@@ -8,8 +8,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
-import { formatDistanceKm } from '@/features/courts/formatDistanceKm';
-import { computeDistanceKm } from '@/features/map/distance';
+import { formatDistanceKm } from '@/utils/formatDistanceKm';
+import { computeDistanceKm } from '@/utils/distance';
 import type { Position } from '@/services/location/LocationService';
 
 import { useOpenOrganize } from '../useOpenOrganize';

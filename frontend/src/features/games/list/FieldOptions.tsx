@@ -7,12 +7,12 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/Button';
 import { SkeletonList } from '@/components/SkeletonList';
-import { formatDistanceKm } from '@/features/courts/formatDistanceKm';
-import { computeDistanceKm } from '@/features/map/distance';
+import { formatDistanceKm } from '@/utils/formatDistanceKm';
+import { computeDistanceKm } from '@/utils/distance';
 import type { Position } from '@/services/location/LocationService';
 
 import { createSearch, type GameFilters } from './filters';
-import { OptionList } from './OptionList';
+import { OptionList } from '@/components/OptionList';
 import { useGameResults } from './useGameResults';
 
 interface FieldOptionsProps {

@@ -10,7 +10,7 @@ import type { Position } from '@/services/location/LocationService';
 
 import { FieldOptions } from './FieldOptions';
 import { MIN_FREE_OPTIONS, RADIUS_OPTIONS_KM, type GameFilters } from './filters';
-import { OptionList, type Option } from './OptionList';
+import { OptionList, type Option } from '@/components/OptionList';
 
 const FILTER_NAMES = ['radius', 'level', 'spots', 'field'] as const;
 type FilterName = (typeof FILTER_NAMES)[number];

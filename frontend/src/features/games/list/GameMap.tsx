@@ -11,7 +11,7 @@ import { colors } from '@/constants/theme';
 import { MapView } from '@/features/map/MapView';
 import type { Position } from '@/services/location/LocationService';
 
-import { useDescribeStart } from '../schedule/useDescribeStart';
+import { useDescribeStart } from '@/features/schedule/useDescribeStart';
 import { EmptyResultsActions, useEmptyResultsText, type FilterControls } from './EmptyResults';
 import type { GameResults } from './useGameResults';
 

@@ -8,7 +8,7 @@ import { Screen } from '@/components/Screen';
 import { SkeletonList } from '@/components/SkeletonList';
 import { NoAreaState } from '@/features/location/NoAreaState';
 import { useSearchArea } from '@/features/location/useSearchArea';
-import { computeDistanceKm } from '@/features/map/distance';
+import { computeDistanceKm } from '@/utils/distance';
 
 import { GameCard } from '../card/GameCard';
 import { PagedList } from '../PagedList';

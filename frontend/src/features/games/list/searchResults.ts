@@ -3,7 +3,7 @@ import uniqBy from 'lodash/uniqBy';
 
 import { listGames, type GamePages, type GameSearch } from '@/api/gameCache';
 import type { Schemas } from '@/api/types';
-import { computeDistanceKm } from '@/features/map/distance';
+import { computeDistanceKm } from '@/utils/distance';
 
 import { getGameStatus } from '../gameStatus';
 

@@ -6,7 +6,7 @@ import { listGames, type GamePages, type GameSearch } from '@/api/gameCache';
 import { gameKeys, useGameSearch } from '@/api/games';
 import type { Schemas } from '@/api/types';
 
-import { useNowMs } from '../schedule/useNowMs';
+import { useNowMs } from '@/hooks/useNowMs';
 import { matchesSearch, selectListedGames } from './searchResults';
 
 type GameSummary = Schemas['GameSummary'];

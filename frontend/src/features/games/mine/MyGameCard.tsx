@@ -13,8 +13,8 @@ import { AvatarStack } from '../card/AvatarStack';
 import { GameHeading } from '../card/GameHeading';
 import { StatusBadge } from '../card/StatusBadge';
 import { getGameStatus, getReservedCount, getSpotsColor } from '../gameStatus';
-import { useDescribeStart } from '../schedule/useDescribeStart';
-import { useNowMs } from '../schedule/useNowMs';
+import { useDescribeStart } from '@/features/schedule/useDescribeStart';
+import { useNowMs } from '@/hooks/useNowMs';
 
 export const MyGameCard = memo(function MyGameCard({ game }: { game: Schemas['GameDetail'] }): ReactElement {
   const { t } = useTranslation();

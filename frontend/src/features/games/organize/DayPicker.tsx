@@ -8,8 +8,8 @@ import { getSelectionClass } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 
-import { formatLocalDate } from '../schedule/formatWallClock';
-import { addDays } from '../schedule/wallClock';
+import { formatLocalDate } from '@/features/schedule/formatWallClock';
+import { addDays } from '@/features/schedule/wallClock';
 
 const SHORTCUT_COUNT = 4;
 const TILE_CLASS = 'min-h-14 items-center justify-center rounded-control border-2 py-1 active:opacity-60';

@@ -14,7 +14,7 @@ import { GameFallback } from '../detail/GameFallback';
 import { getReservedCount } from '../gameStatus';
 import { createEditDraft, toGameSettings } from './gameDraft';
 import { GameForm } from './GameForm';
-import { SubmitFooter } from './SubmitFooter';
+import { GameFormFooter } from './GameFormFooter';
 import { useFormSourceGame } from './useFormSourceGame';
 import { useGameForm } from './useGameForm';
 import { useScrollToError } from './useScrollToError';
@@ -55,7 +55,7 @@ function EditGameForm({ game }: { game: Schemas['GameDetail'] }): ReactElement {
       scrollRef={scrollRef}
       header={<ScreenHeader title={t('organize.editTitle')} />}
       footer={
-        <SubmitFooter
+        <GameFormFooter
           label={t('organize.save')}
           errors={form.errors}
           isSubmitting={isPending}

@@ -10,7 +10,7 @@ import { useSession } from '@/context/SessionContext';
 import { useToast } from '@/context/ToastContext';
 
 import { toGameSettings } from './gameDraft';
-import { SubmitFooter } from './SubmitFooter';
+import { GameFormFooter } from './GameFormFooter';
 import type { GameFormState } from './useGameForm';
 
 interface PublishFooterProps {
@@ -46,7 +46,7 @@ export function PublishFooter({ form, onPublished }: PublishFooterProps): ReactE
   return (
     <>
       {isOutcomeUnknown && <GameExistenceWatcher gameId={gameId} onFound={handleSuccess} />}
-      <SubmitFooter
+      <GameFormFooter
         label={t('organize.publish')}
         errors={form.errors}
         isSubmitting={creation.isPending}

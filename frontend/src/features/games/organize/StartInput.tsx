@@ -5,8 +5,8 @@ import { FormField } from '@/components/FormField';
 import { Text } from '@/components/Text';
 import { useServices } from '@/context/ServicesContext';
 
-import { formatLocalTime } from '../schedule/formatWallClock';
-import { useNowMs } from '../schedule/useNowMs';
+import { formatLocalTime } from '@/features/schedule/formatWallClock';
+import { useNowMs } from '@/hooks/useNowMs';
 import {
   addDays,
   getWallClock,
@@ -14,7 +14,7 @@ import {
   toLocalDate,
   toLocalTime,
   type WallClock,
-} from '../schedule/wallClock';
+} from '@/features/schedule/wallClock';
 import { DayPicker } from './DayPicker';
 import { MAX_DAYS_AHEAD } from './gameDraft';
 import { SelectRow } from './SelectRow';

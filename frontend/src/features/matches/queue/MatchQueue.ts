@@ -1,6 +1,6 @@
 import { classifyError } from '@/api/errors';
 import type { Match, MatchesApi } from '@/api/matches';
-import { Store } from '@/api/Store';
+import { Store } from '@/utils/Store';
 
 import { sendOperation, type Operation } from './operations';
 import {

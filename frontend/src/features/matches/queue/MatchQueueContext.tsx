@@ -15,7 +15,7 @@ import {
 
 import { gameKeys } from '@/api/gameCache';
 import { createMatchesApi } from '@/api/matches';
-import { Store } from '@/api/Store';
+import { Store } from '@/utils/Store';
 import { useApi } from '@/api/useApi';
 import { useConnectionStatus } from '@/api/useIsOffline';
 import { useAccountData } from '@/context/accountData';

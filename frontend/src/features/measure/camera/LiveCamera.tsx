@@ -9,7 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { useServices } from '@/context/ServicesContext';
 import { LevelPill } from '@/features/spirit-level/LevelPill';
 import { useHandsFree } from '@/features/spirit-level/useHandsFree';
-import { useIsScreenActive } from '@/features/spirit-level/useIsScreenActive';
+import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useLevelFeedback } from '@/features/spirit-level/useLevelFeedback';
 import { useSpiritLevel } from '@/features/spirit-level/useSpiritLevel';
 import { VIEWFINDER_ASPECT_RATIO } from '@/services/camera/Camera';

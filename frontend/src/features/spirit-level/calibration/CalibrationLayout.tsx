@@ -8,7 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
-import { useAnnouncement } from '@/components/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface CalibrationLayoutProps extends PropsWithChildren {
   illustration: ReactNode;

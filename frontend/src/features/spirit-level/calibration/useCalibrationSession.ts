@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 
-import { useIsScreenActive } from '../useIsScreenActive';
+import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { watchAccelerometer } from '../watchAccelerometer';
 import type { Calibration, CalibrationError } from './calibration';
 import { addSample, INITIAL_SESSION, startReading, type CalibrationSession } from './calibrationSession';

@@ -12,7 +12,7 @@ export function useOpenDirections(): (field: Schemas['Field']) => void {
   const showToast = useToast();
   return (field) => {
     Linking.openURL(buildDirectionsUrl(field, Platform.OS)).catch(() =>
-      showToast({ tone: 'error', message: t('games.detail.directionsFailed') }),
+      showToast({ tone: 'error', message: t('courts.directionsFailed') }),
     );
   };
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 
-import type { StartLabels } from '../schedule/describeStart';
+import type { StartLabels } from './describeStart';
 
 export function DateTile({
   start,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { Banner } from './Banner';
+import { Button } from './Button';
 
 interface SubmitFooterProps {
   label: string;

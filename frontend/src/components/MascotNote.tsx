@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Mascot, type Mood } from '@/components/illustrations/Mascot';
-import { Text } from '@/components/Text';
+import { Mascot, type Mood } from './illustrations/Mascot';
+import { Text } from './Text';
 
 /** The mascot beside a speech bubble. */
 export function MascotNote({ message, mood }: { message: string; mood?: Mood }): ReactElement {

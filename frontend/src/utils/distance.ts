@@ -1,4 +1,4 @@
-import type { Coordinates } from './types';
+import type { Position } from '@/services/location/LocationService';
 
 export const EARTH_RADIUS_KM = 6371.0088;
 
@@ -7,7 +7,7 @@ export function convertToRadians(degrees: number): number {
 }
 
 /** Great-circle distance, by the haversine formula. */
-export function computeDistanceKm(from: Coordinates, to: Coordinates): number {
+export function computeDistanceKm(from: Position, to: Position): number {
   const haversine =
     Math.sin(convertToRadians(to.lat - from.lat) / 2) ** 2 +
     Math.cos(convertToRadians(from.lat)) *

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createStartDescriber, type DescribeStart } from './describeStart';
-import { useNowMs } from './useNowMs';
+import { useNowMs } from '@/hooks/useNowMs';
 
 /** Returns `describeStart`, which labels a game's start for the current time and language. */
 export function useDescribeStart(): DescribeStart {

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { ListCard } from '@/components/ListCard';
-import { Text } from '@/components/Text';
+import { Icon } from './Icon';
+import { ListCard } from './ListCard';
+import { Text } from './Text';
 
 export interface Option {
   key: string | number;

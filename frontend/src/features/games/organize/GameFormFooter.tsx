@@ -8,14 +8,14 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 
 import type { DraftErrors } from './gameDraft';
 
-interface SubmitFooterProps {
+interface GameFormFooterProps {
   label: string;
   errors: DraftErrors;
   isSubmitting: boolean;
   onSubmit: () => void;
 }
 
-export function SubmitFooter({ label, errors, isSubmitting, onSubmit }: SubmitFooterProps): ReactElement {
+export function GameFormFooter({ label, errors, isSubmitting, onSubmit }: GameFormFooterProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   return (
