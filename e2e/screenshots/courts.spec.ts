@@ -52,7 +52,7 @@ test('courts with favorites', async ({ page, openApp, t }) => {
   await page.getByTestId('map').waitFor();
   await captureScreen(page, 'courts-map');
 
-  await page.getByRole('radio', { name: t('courts.list') }).click();
+  await page.getByRole('radio', { name: t('common.view.list') }).click();
   await pressButton(page, t('courts.addCourt'));
   await pressButton(page, t('courts.form.addToFavorites'));
   await captureScreen(page, 'courts-add-errors');

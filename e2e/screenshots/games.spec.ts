@@ -81,10 +81,10 @@ test('list, filters and map', async ({ page, t, openApp, organizer }) => {
   await captureScreen(page, 'games-list-reserved');
   await expect(page.getByText(t('games.reserve.success'))).toBeHidden();
 
-  await page.getByRole('radio', { name: t('games.view.map') }).click();
+  await page.getByRole('radio', { name: t('common.view.map') }).click();
   await expect(page.getByTestId('map').getByRole('button', { name: /Parc Jourdan/ })).toBeVisible();
   await captureScreen(page, 'games-map');
-  await page.getByRole('radio', { name: t('games.view.list') }).click();
+  await page.getByRole('radio', { name: t('common.view.list') }).click();
 
   await page.getByTestId('game-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
   await captureScreen(page, 'games-list-end');
@@ -147,7 +147,7 @@ test('loading, error and empty', async ({ page, t, openApp, organizer }) => {
   await expect(page.getByText(t('games.list.nearbyPitches'))).toBeVisible();
   await captureScreen(page, 'games-empty');
 
-  await page.getByRole('radio', { name: t('games.view.map') }).click();
+  await page.getByRole('radio', { name: t('common.view.map') }).click();
   await captureScreen(page, 'games-map-empty');
 
   await pressButton(page, t('games.mine.title'));

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Schemas } from '@/api/types';
 import { LEVELS, ROLES } from '@/constants/players';
 import { LANGUAGES } from '@/locales/options';
+import { loadStoredValue } from '@/utils/loadStoredValue';
 
 export const SESSION_KEY = 'pitchoun.session';
 const FORMAT_VERSION = 1;
@@ -37,13 +38,7 @@ const storedSessionSchema = z.object({
 });
 
 export async function loadSession(): Promise<Schemas['Session'] | null> {
-  try {
-    const text = await AsyncStorage.getItem(SESSION_KEY);
-    return text === null ? null : storedSessionSchema.parse(JSON.parse(text)).session;
-  } catch (error) {
-    console.warn(`Ignored the unreadable value of ${SESSION_KEY}`, error);
-    return null;
-  }
+  return (await loadStoredValue(SESSION_KEY, storedSessionSchema))?.session ?? null;
 }
 
 export function saveSession(session: Schemas['Session'] | null): Promise<void> {

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
+import { MINUTE_MS } from '@/constants/time';
 
-const MINUTE_MS = 60_000;
 const POLL_INTERVAL_MS = 5_000;
 
 function subscribe(listener: () => void): () => void {

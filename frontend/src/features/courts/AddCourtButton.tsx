@@ -8,13 +8,13 @@ import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { useSession } from '@/context/SessionContext';
 import { useToast } from '@/context/ToastContext';
-import type { Coordinates } from '@/features/map/types';
 
 import { NewFieldInputs } from './newField/NewFieldInputs';
 import { useNewFieldForm } from './newField/useNewFieldForm';
+import type { Position } from '@/services/location/LocationService';
 
 interface AddCourtButtonProps {
-  origin: Coordinates | null;
+  origin: Position | null;
   isMainAction: boolean;
 }
 

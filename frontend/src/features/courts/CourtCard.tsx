@@ -11,14 +11,14 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { useOpenDirections } from './useOpenDirections';
 import { MiniMap } from '@/features/map/MiniMap';
-import type { Coordinates } from '@/features/map/types';
 
 import { formatFieldDistance } from './describeField';
 import { FavoriteButton } from './FavoriteButton';
+import type { Position } from '@/services/location/LocationService';
 
 interface CourtCardProps {
   field: Field;
-  origin: Coordinates | null;
+  origin: Position | null;
   /** `selected` is the card over the map: it has no thumbnail, and its action is the screen's main one. */
   variant?: 'listed' | 'selected';
 }

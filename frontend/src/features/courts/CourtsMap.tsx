@@ -4,10 +4,11 @@ import { View } from 'react-native';
 
 import type { Field } from '@/api/types';
 import { MapView } from '@/features/map/MapView';
-import type { Coordinates, MapMarker } from '@/features/map/types';
+import type { MapMarker } from '@/features/map/types';
 
 import { CourtCard } from './CourtCard';
 import type { Courts } from './useCourts';
+import type { Position } from '@/services/location/LocationService';
 
 function createMarker({ id, lat, lng, name }: Field): MapMarker {
   return { id, lat, lng, accessibilityLabel: name };
@@ -15,9 +16,9 @@ function createMarker({ id, lat, lng, name }: Field): MapMarker {
 
 interface CourtsMapProps {
   courts: Courts;
-  center: Coordinates;
-  origin: Coordinates | null;
-  userPosition: Coordinates | null;
+  center: Position;
+  origin: Position | null;
+  userPosition: Position | null;
   selectedId: string | null;
   onSelect: (fieldId: string | null) => void;
 }

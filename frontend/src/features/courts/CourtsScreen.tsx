@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Field } from '@/api/types';
+import { ListMapToggle, type ViewMode } from '@/components/ListMapToggle';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryErrorState } from '@/components/QueryErrorState';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
 import { Section } from '@/components/Section';
-import { SegmentedControl } from '@/components/SegmentedControl';
 import { AreaButton } from '@/features/location/AreaButton';
 import { NoAreaState } from '@/features/location/NoAreaState';
 import { useSearchArea } from '@/features/location/useSearchArea';
@@ -23,7 +23,7 @@ export function CourtsScreen(): ReactElement {
   const { t } = useTranslation();
   const { center, origin, position, isLoading } = useSearchArea();
   const courts = useCourts(origin);
-  const [view, setView] = useState<'list' | 'map'>('list');
+  const [view, setView] = useState<ViewMode>('list');
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const mapCenter = center ?? courts.favorites[0];
 
@@ -35,18 +35,7 @@ export function CourtsScreen(): ReactElement {
   const header = (
     <>
       <TabHeader title={t('courts.title')}>
-        {mapCenter && (
-          <SegmentedControl
-            isIconOnly
-            accessibilityLabel={t('courts.view')}
-            options={[
-              { value: 'list', label: t('courts.list'), icon: 'list' },
-              { value: 'map', label: t('courts.map'), icon: 'map' },
-            ]}
-            value={view}
-            onChange={setView}
-          />
-        )}
+        {mapCenter && <ListMapToggle value={view} onChange={setView} />}
       </TabHeader>
       <View className="-mt-2 flex-row px-4">
         <AreaButton />

@@ -6,17 +6,17 @@ import { Card } from '@/components/Card';
 import { Mascot } from '@/components/illustrations/Mascot';
 import { SkeletonList } from '@/components/SkeletonList';
 import { Text } from '@/components/Text';
-import type { Coordinates } from '@/features/map/types';
 
 import { CourtCard } from './CourtCard';
 import type { Courts } from './useCourts';
+import type { Position } from '@/services/location/LocationService';
 
 export function FavoriteCourts({
   courts,
   origin,
 }: {
   courts: Courts;
-  origin: Coordinates | null;
+  origin: Position | null;
 }): ReactElement {
   const { t } = useTranslation();
   const { favorites, favoritesQuery } = courts;

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { Field } from '@/api/types';
 import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
-import type { Coordinates } from '@/features/map/types';
 
 import { describeField } from './describeField';
+import type { Position } from '@/services/location/LocationService';
 
 interface FieldRowProps {
   field: Field;
-  origin: Coordinates | null;
+  origin: Position | null;
   icon?: IconName;
   trailing?: ReactNode;
   onPress: (field: Field) => void;

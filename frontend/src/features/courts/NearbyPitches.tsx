@@ -7,17 +7,17 @@ import { Banner } from '@/components/Banner';
 import { ListCard } from '@/components/ListCard';
 import { SkeletonList } from '@/components/SkeletonList';
 import { Text } from '@/components/Text';
-import type { Coordinates } from '@/features/map/types';
 
 import { FavoriteButton } from './FavoriteButton';
 import { FieldRow } from './FieldRow';
 import type { Courts } from './useCourts';
+import type { Position } from '@/services/location/LocationService';
 
 const MAX_LISTED_COUNT = 20;
 
 interface NearbyPitchesProps {
   courts: Courts;
-  origin: Coordinates | null;
+  origin: Position | null;
   onSelect: (field: Field) => void;
 }
 

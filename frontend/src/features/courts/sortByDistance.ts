@@ -1,9 +1,9 @@
 import sortBy from 'lodash/sortBy';
 
 import { computeDistanceKm } from '@/utils/distance';
-import type { Coordinates } from '@/features/map/types';
+import type { Position } from '@/services/location/LocationService';
 
 /** Sorts nearest first. Without `origin`, the order is unchanged. */
-export function sortByDistance<Item extends Coordinates>(items: Item[], origin: Coordinates | null): Item[] {
+export function sortByDistance<Item extends Position>(items: Item[], origin: Position | null): Item[] {
   return origin ? sortBy(items, (item) => computeDistanceKm(origin, item)) : items;
 }

@@ -4,9 +4,9 @@ import { useMemo } from 'react';
 
 import { useFavoriteFields, useNearbyFields } from '@/api/fields';
 import type { Field } from '@/api/types';
-import type { Coordinates } from '@/features/map/types';
 
 import { sortByDistance } from './sortByDistance';
+import type { Position } from '@/services/location/LocationService';
 
 export interface Courts {
   favorites: Field[];
@@ -17,7 +17,7 @@ export interface Courts {
 }
 
 /** Both lists are sorted by their distance from `origin`. */
-export function useCourts(origin: Coordinates | null): Courts {
+export function useCourts(origin: Position | null): Courts {
   const favoritesQuery = useFavoriteFields();
   const nearbyQuery = useNearbyFields(origin);
   const favorites = useMemo(

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
+import { loadStoredValue } from '@/utils/loadStoredValue';
 import { Store } from '@/utils/Store';
 
 const STORAGE_KEY = 'pitchoun.searchTown';
@@ -25,13 +26,7 @@ export interface TownStore {
 }
 
 async function loadTown(): Promise<SearchTown | null> {
-  try {
-    const text = await AsyncStorage.getItem(STORAGE_KEY);
-    return text === null ? null : storedTownSchema.parse(JSON.parse(text)).town;
-  } catch (error) {
-    console.warn(`Discarded the unreadable value of ${STORAGE_KEY}`, error);
-    return null;
-  }
+  return (await loadStoredValue(STORAGE_KEY, storedTownSchema))?.town ?? null;
 }
 
 /** Holds the town that the user last selected, across launches. */

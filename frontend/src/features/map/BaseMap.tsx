@@ -8,8 +8,10 @@ import { computeScale, convertKmToWorldUnits, projectCoordinates } from './proje
 import { TileGrid } from './TileGrid';
 import type { DisplayTile } from './tileLoader';
 import { TownLabels } from './TownLabels';
-import type { Bounds, Coordinates, Point, Size } from './types';
+import type { Bounds } from './types';
 import { USER_DOT_SIZE_PT } from './UserDot';
+import type { Point, Size } from '@/utils/geometry';
+import type { Position } from '@/services/location/LocationService';
 
 interface BaseMapProps {
   tiles: readonly DisplayTile[];
@@ -17,7 +19,7 @@ interface BaseMapProps {
   zoom: number;
   viewport: Size;
   bottomInset: number;
-  center: Coordinates;
+  center: Position;
   radiusKm: number | undefined;
   userPoint: Point | null | undefined;
   pinClusters: readonly { bounds: Bounds }[];

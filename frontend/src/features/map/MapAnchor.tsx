@@ -2,7 +2,7 @@ import { createContext, use, type PropsWithChildren, type ReactElement } from 'r
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import { projectToScreen, type Camera } from './camera';
-import type { Point, Size } from './types';
+import type { Point, Size } from '@/utils/geometry';
 
 const FADE_TIMING = { duration: 150 };
 

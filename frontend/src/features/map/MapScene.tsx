@@ -16,12 +16,13 @@ import { MapCredit } from './MapCredit';
 import { MarkerView } from './MarkerView';
 import { PinView } from './PinView';
 import { projectCoordinates } from './projection';
-import type { MapViewProps, Point, Size } from './types';
+import type { MapViewProps } from './types';
 import { useCameraFraming } from './useCameraFraming';
 import { useClusterLayer } from './useClusterLayer';
 import { useMapGestures } from './useMapGestures';
 import { UserDot } from './UserDot';
 import { useTiles } from './useTiles';
+import type { Point, Size } from '@/utils/geometry';
 
 const NO_ITEMS = [] as const;
 

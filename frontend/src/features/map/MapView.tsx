@@ -5,7 +5,7 @@ import { mapColors } from '@/constants/theme';
 
 import { MapScene } from './MapScene';
 import type { MapViewProps } from './types';
-import { useViewportSize } from './useViewportSize';
+import { useViewportSize } from '@/hooks/useViewportSize';
 
 /** The interactive map. It fills its parent, and draws once it has been laid out. */
 export function MapView(props: MapViewProps): ReactElement {

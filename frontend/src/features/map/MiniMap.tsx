@@ -10,14 +10,15 @@ import { CameraProvider } from './MapAnchor';
 import { computeScale, projectCoordinates } from './projection';
 import { TileGrid } from './TileGrid';
 import { TownLabels } from './TownLabels';
-import type { Coordinates, Size } from './types';
 import { useTiles } from './useTiles';
-import { useViewportSize } from './useViewportSize';
+import { useViewportSize } from '@/hooks/useViewportSize';
+import type { Size } from '@/utils/geometry';
+import type { Position } from '@/services/location/LocationService';
 
 const ZOOM = 10;
 const PIN_SIZE_PT = 22;
 
-function MiniMapScene({ lat, lng, viewport }: Coordinates & { viewport: Size }): ReactElement {
+function MiniMapScene({ lat, lng, viewport }: Position & { viewport: Size }): ReactElement {
   const layout = useMemo(() => {
     const { x, y } = projectCoordinates({ lat, lng });
     const scale = computeScale(ZOOM);
@@ -47,7 +48,7 @@ function MiniMapScene({ lat, lng, viewport }: Coordinates & { viewport: Size }):
 }
 
 interface MiniMapProps {
-  position: Coordinates;
+  position: Position;
   /** Sets the size and the corner radius. */
   className?: string;
 }

@@ -7,7 +7,7 @@ import { MapAnchor } from './MapAnchor';
 import { computeScale, TILE_SIZE_PT } from './projection';
 import { AREA_LAYER_NAMES, type LayerName, type SourceTile, type TileAddress } from './tileFormat';
 import { buildPathData, computeTileWindow, PATH_UNITS_PER_PT } from './tilePaths';
-import type { Point } from './types';
+import type { Point } from '@/utils/geometry';
 
 /** Neighbouring tiles overlap, or a hairline would show between them at a fractional scale. */
 const OVERLAP_PT = 1;

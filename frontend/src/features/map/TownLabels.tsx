@@ -9,7 +9,8 @@ import { isLabelLegible, type LabelArea } from './labelVisibility';
 import { LABEL_METRICS, placeLabels, selectTowns, TOWN_DOT_SIZE_PT, type TownLabel } from './labelPlacement';
 import { MapAnchor } from './MapAnchor';
 import type { DisplayTile } from './tileLoader';
-import type { Bounds, Point } from './types';
+import type { Bounds } from './types';
+import type { Point } from '@/utils/geometry';
 
 const RANK_STYLES = {
   city: { fontFamily: fonts.display, color: colors.text },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MapAnchor } from './MapAnchor';
-import type { Point } from './types';
+import type { Point } from '@/utils/geometry';
 
 export const USER_DOT_SIZE_PT = 30;
 

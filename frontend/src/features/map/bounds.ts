@@ -1,4 +1,5 @@
-import type { Bounds, Point } from './types';
+import type { Bounds } from './types';
+import type { Point } from '@/utils/geometry';
 
 export function createBounds(center: Point, width: number, height: number): Bounds {
   'worklet';

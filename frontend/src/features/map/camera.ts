@@ -1,5 +1,7 @@
 import { computeScale, convertKmToWorldUnits, projectCoordinates, TILE_SIZE_PT } from './projection';
-import type { Bounds, Coordinates, Point, Size } from './types';
+import type { Bounds } from './types';
+import type { Point, Size } from '@/utils/geometry';
+import type { Position } from '@/services/location/LocationService';
 
 /** The world point at the centre of the viewport, and the zoom level. */
 export type Camera = { x: number; y: number; zoom: number };
@@ -96,7 +98,7 @@ function computeFitZoom(worldLength: number, screenLengthPt: number): number {
 }
 
 export function fitCameraToRadius(
-  center: Coordinates,
+  center: Position,
   radiusKm: number,
   viewport: Size,
   bottomInset: number,

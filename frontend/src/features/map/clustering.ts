@@ -1,6 +1,7 @@
 import { CollisionIndex } from './collisionIndex';
 import { computeScale, projectCoordinates } from './projection';
-import type { Bounds, MapMarker, Point } from './types';
+import type { Bounds, MapMarker } from './types';
+import type { Point } from '@/utils/geometry';
 
 export interface Cluster<Item> {
   /** The item that is drawn. It is also the first of `items`. */

@@ -4,7 +4,8 @@ import { estimateTextWidth } from './footprints';
 import { computeScale } from './projection';
 import type { Town } from './tileFormat';
 import type { DisplayTile } from './tileLoader';
-import type { Bounds, Point, Size } from './types';
+import type { Bounds } from './types';
+import type { Point, Size } from '@/utils/geometry';
 
 export type TownRank = 'city' | 'town' | 'village';
 

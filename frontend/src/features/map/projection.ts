@@ -1,11 +1,12 @@
 import { convertToRadians, EARTH_RADIUS_KM } from '@/utils/distance';
-import type { Coordinates, Point } from './types';
+import type { Point } from '@/utils/geometry';
+import type { Position } from '@/services/location/LocationService';
 
 export const TILE_SIZE_PT = 256;
 const MAX_LATITUDE_DEGREES = 85.0511;
 
 /** Converts to world units: Web Mercator scaled to 0..1, with the origin in the north-west. */
-export function projectCoordinates({ lat, lng }: Coordinates): Point {
+export function projectCoordinates({ lat, lng }: Position): Point {
   const latitude = Math.max(-MAX_LATITUDE_DEGREES, Math.min(MAX_LATITUDE_DEGREES, lat));
   return {
     x: lng / 360 + 0.5,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import type { Bounds, Point } from './types';
+import type { Bounds } from './types';
+import type { Point } from '@/utils/geometry';
 
 /** Tile units along one side of a tile. */
 export const TILE_EXTENT = 4096;

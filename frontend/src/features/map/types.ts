@@ -1,11 +1,7 @@
-/** A WGS 84 position in degrees. */
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
+import type { Position } from '@/services/location/LocationService';
 
 /** A small dot of the secondary layer. */
-export interface MapMarker extends Coordinates {
+export interface MapMarker extends Position {
   id: string;
   accessibilityLabel: string;
 }
@@ -18,10 +14,10 @@ export interface MapPin extends MapMarker {
 
 export interface MapViewProps {
   /** The camera frames this position again when it moves by 500 m or when `radiusKm` changes. */
-  center: Coordinates;
+  center: Position;
   /** Draws the search circle around `center`, and sets the initial zoom. */
   radiusKm?: number;
-  userPosition?: Coordinates | null;
+  userPosition?: Position | null;
   /** In order of priority: a cluster shows the label of its first pin. */
   pins?: readonly MapPin[];
   selectedPinId?: string | null;
@@ -33,16 +29,6 @@ export interface MapViewProps {
   onClearSelection?: () => void;
   /** Height in points of whatever the screen draws over the bottom of the map. */
   bottomInset?: number;
-}
-
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
 }
 
 export interface Bounds {

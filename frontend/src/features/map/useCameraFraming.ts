@@ -3,8 +3,9 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { fitCameraToRadius, revealPoint } from './camera';
 import { computeDistanceKm } from '@/utils/distance';
 import { projectCoordinates } from './projection';
-import type { Coordinates, Size } from './types';
 import { useCamera, type CameraControls } from './useCamera';
+import type { Size } from '@/utils/geometry';
+import type { Position } from '@/services/location/LocationService';
 
 const DEFAULT_RADIUS_KM = 8;
 /** A smaller change of `center`, such as GPS drift, leaves the camera where the user put it. */
@@ -13,9 +14,9 @@ const MIN_RECENTER_DISTANCE_KM = 0.5;
 const SELECTION_MARGINS_PT = { horizontal: 56, top: 64, bottom: 24 };
 
 interface FramingOptions {
-  center: Coordinates;
+  center: Position;
   radiusKm: number | undefined;
-  selection: Coordinates | undefined;
+  selection: Position | undefined;
   viewport: Size;
   bottomInset: number;
 }

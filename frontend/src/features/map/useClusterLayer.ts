@@ -3,7 +3,8 @@ import { useMemo, useState } from 'react';
 import { MAX_ZOOM } from './camera';
 import { clusterItems, type Cluster, type ComputeFootprint } from './clustering';
 import { projectCoordinates } from './projection';
-import type { MapMarker, Point } from './types';
+import type { MapMarker } from './types';
+import type { Point } from '@/utils/geometry';
 
 interface ClusterLayerOptions<Item> {
   items: readonly Item[];

@@ -4,8 +4,8 @@ import { cancelAnimation, Easing, withTiming, type SharedValue } from 'react-nat
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { panCamera, zoomCamera, type Camera } from './camera';
-import type { Size } from './types';
 import { CAMERA_TIMING } from './useCamera';
+import type { Size } from '@/utils/geometry';
 
 const FLING_TIMING = { duration: 600, easing: Easing.out(Easing.cubic) };
 /** A cubic ease-out starts at three times its mean speed, which then equals the finger's speed. */

@@ -2,8 +2,8 @@ import type { Schemas } from '@/api/types';
 import type { PushAlert, Reminder } from '@/services/push/PushService';
 
 import { describeGame, describeNotification, type TextContext } from './describeNotification';
+import { MINUTE_MS } from '@/constants/time';
 
-const MINUTE_MS = 60_000;
 const WAITING_STATES: Schemas['GameState'][] = ['open', 'full'];
 
 /** One reminder for each game that has yet to start. Its `fireAtMs` may be in the past. */

@@ -4,8 +4,8 @@ import type { Schemas } from '@/api/types';
 import { createStartDescriber } from '@/features/schedule/describeStart';
 import { formatLocalDate } from '@/features/schedule/formatWallClock';
 import { toLocalDate } from '@/features/schedule/wallClock';
+import { MINUTE_MS } from '@/constants/time';
 
-const MINUTE_MS = 60_000;
 const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;
 

@@ -14,6 +14,7 @@ export const common = {
   hidePassword: 'Hide password',
   decrease: 'Decrease: {{label}}',
   increase: 'Increase: {{label}}',
+  view: { label: 'View', list: 'List', map: 'Map' },
   discard: {
     title: 'Leave without saving?',
     message: 'What you entered will be lost.',

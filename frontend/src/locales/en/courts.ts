@@ -1,8 +1,5 @@
 export const courts = {
   title: 'Courts',
-  view: 'View',
-  list: 'List',
-  map: 'Map',
   favorites: 'My favorites',
   nearby: 'Pitches nearby',
   addCourt: 'Add a court',

@@ -31,7 +31,6 @@ export const games = {
     keep: 'Keep my spot',
     cancelled: 'Your spot is free again.',
   },
-  view: { label: 'View', list: 'List', map: 'Map' },
   area: {
     near: 'Near {{town}}',
     nearMe: 'Near you',

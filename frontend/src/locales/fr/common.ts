@@ -16,6 +16,7 @@ export const common: typeof english = {
   hidePassword: 'Masquer le mot de passe',
   decrease: 'Diminuer : {{label}}',
   increase: 'Augmenter : {{label}}',
+  view: { label: 'Affichage', list: 'Liste', map: 'Carte' },
   discard: {
     title: 'Quitter sans enregistrer ?',
     message: 'Votre saisie sera perdue.',

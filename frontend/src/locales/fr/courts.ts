@@ -2,9 +2,6 @@ import type { courts as english } from '../en/courts';
 
 export const courts: typeof english = {
   title: 'Terrains',
-  view: 'Affichage',
-  list: 'Liste',
-  map: 'Carte',
   favorites: 'Mes favoris',
   nearby: 'Terrains à proximité',
   addCourt: 'Ajouter un terrain',

@@ -33,7 +33,6 @@ export const games: typeof english = {
     keep: 'Garder ma place',
     cancelled: 'Votre place est libérée.',
   },
-  view: { label: 'Affichage', list: 'Liste', map: 'Carte' },
   area: {
     near: '{{town}}',
     nearMe: 'Autour de vous',

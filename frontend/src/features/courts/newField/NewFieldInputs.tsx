@@ -12,12 +12,12 @@ import { ListCard } from '@/components/ListCard';
 import { TextField } from '@/components/TextField';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { computeDistanceKm } from '@/utils/distance';
-import type { Coordinates } from '@/features/map/types';
 
 import { FieldRow } from '../FieldRow';
 import { formatDistanceKm } from '@/utils/formatDistanceKm';
 import { CurrentPositionButton } from './CurrentPositionButton';
 import type { NewFieldForm } from './useNewFieldForm';
+import type { Position } from '@/services/location/LocationService';
 
 const MAX_NAME_LENGTH = 80;
 const MAX_ADDRESS_LENGTH = 200;
@@ -25,7 +25,7 @@ const MAX_SUGGESTION_COUNT = 3;
 
 interface NewFieldInputsProps {
   form: NewFieldForm;
-  origin: Coordinates | null;
+  origin: Position | null;
   submitLabel: string;
 }
 

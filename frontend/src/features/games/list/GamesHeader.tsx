@@ -4,17 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
+import { ListMapToggle, type ViewMode } from '@/components/ListMapToggle';
 import { TabHeader } from '@/components/ScreenHeader';
-import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { AreaButton } from '@/features/location/AreaButton';
 import { InboxButton } from '@/features/notifications/InboxButton';
 
-export type GamesView = 'list' | 'map';
-
 interface GamesHeaderProps {
-  view: GamesView;
-  onChangeView: (view: GamesView) => void;
+  view: ViewMode;
+  onChangeView: (view: ViewMode) => void;
 }
 
 export function GamesHeader({ view, onChangeView }: GamesHeaderProps): ReactElement {
@@ -23,16 +21,7 @@ export function GamesHeader({ view, onChangeView }: GamesHeaderProps): ReactElem
   return (
     <View>
       <TabHeader title={t('games.title')}>
-        <SegmentedControl
-          isIconOnly
-          accessibilityLabel={t('games.view.label')}
-          options={[
-            { value: 'list', label: t('games.view.list'), icon: 'list' },
-            { value: 'map', label: t('games.view.map'), icon: 'map' },
-          ]}
-          value={view}
-          onChange={onChangeView}
-        />
+        <ListMapToggle value={view} onChange={onChangeView} />
         <InboxButton />
       </TabHeader>
       <View className="-mt-2 flex-row items-center justify-between gap-3 px-4">

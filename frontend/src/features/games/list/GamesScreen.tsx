@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { useIsOffline } from '@/api/useIsOffline';
+import type { ViewMode } from '@/components/ListMapToggle';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { Screen } from '@/components/Screen';
 import { SkeletonList } from '@/components/SkeletonList';
@@ -17,7 +18,7 @@ import { EmptyResults } from './EmptyResults';
 import { FilterBar } from './FilterBar';
 import { createSearch, DEFAULT_FILTERS } from './filters';
 import { GameMap } from './GameMap';
-import { GamesHeader, type GamesView } from './GamesHeader';
+import { GamesHeader } from './GamesHeader';
 import { OrganizePrompt } from './OrganizePrompt';
 import { useGameResults } from './useGameResults';
 import { useLiveSearchUpdates } from './useLiveSearchUpdates';
@@ -26,7 +27,7 @@ export function GamesScreen(): ReactElement {
   const { center, origin, position, isLoading } = useSearchArea();
   const isOffline = useIsOffline();
   const { reserve, pendingGameIds } = useReserve();
-  const [view, setView] = useState<GamesView>('list');
+  const [view, setView] = useState<ViewMode>('list');
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [selectedGameId, setSelectedGameId] = useState<string | null>(null);
 
@@ -34,7 +35,7 @@ export function GamesScreen(): ReactElement {
   const results = useGameResults(search);
   useLiveSearchUpdates(search);
 
-  function changeView(nextView: GamesView): void {
+  function changeView(nextView: ViewMode): void {
     setSelectedGameId(results.games?.[0]?.id ?? null);
     setView(nextView);
   }

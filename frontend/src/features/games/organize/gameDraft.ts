@@ -2,13 +2,13 @@ import type { Schemas } from '@/api/types';
 import type { Level } from '@/constants/players';
 
 import { addDays, getWallClock, isBefore, type WallClock } from '@/features/schedule/wallClock';
+import { MINUTE_MS } from '@/constants/time';
 
 export const MIN_PLAYER_COUNT = 2;
 export const MAX_PLAYER_COUNT = 24;
 export const DEFAULT_PLAYER_COUNT = 6;
 export const MAX_DAYS_AHEAD = 365;
 
-const MINUTE_MS = 60_000;
 const DAYS_PER_WEEK = 7;
 const DEFAULT_START_TIME = '18:00';
 const LATEST_DEFAULT_START_TIME = '20:00';

@@ -106,10 +106,7 @@ export class MatchQueue {
   }
 
   private async load(): Promise<void> {
-    const stored = await readQueue(this.options.accountId).catch((error: unknown) => {
-      console.warn(`Discarded the unreadable match queue of accountId ${this.options.accountId}`, error);
-      return EMPTY_QUEUE;
-    });
+    const stored = await readQueue(this.options.accountId);
     const operations = [...stored.operations, ...this.state.get().operations];
     this.state.set({ ...stored, operations, isLoaded: true, failureCount: 0 });
   }

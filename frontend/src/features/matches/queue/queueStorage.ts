@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
 import type { FailureCode } from '@/api/errors';
+import { loadStoredValue } from '@/utils/loadStoredValue';
 
 import { matchSettingsSchema, operationSchema, teamInputSchema } from './operations';
 
@@ -55,8 +56,7 @@ export function getQueueKey(accountId: string): string {
 }
 
 export async function readQueue(accountId: string): Promise<QueueData> {
-  const text = await AsyncStorage.getItem(getQueueKey(accountId));
-  return text === null ? EMPTY_QUEUE : storedQueueSchema.parse(JSON.parse(text)).data;
+  return (await loadStoredValue(getQueueKey(accountId), storedQueueSchema))?.data ?? EMPTY_QUEUE;
 }
 
 export function writeQueue(accountId: string, data: QueueData): Promise<void> {

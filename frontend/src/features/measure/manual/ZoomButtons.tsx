@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 
-import type { Rect, Size } from '../overlay/viewTransform';
+import type { Rect } from '../overlay/viewTransform';
+import type { Size } from '@/utils/geometry';
 
 const ZOOM_STEP = 1.8;
 const BUTTONS_SIZE = { width: 44, height: 94 };

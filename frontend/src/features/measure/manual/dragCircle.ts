@@ -1,16 +1,10 @@
 import minBy from 'lodash/minBy';
 
 import type { Circle } from '../geometry/types';
-import {
-  computeDistance,
-  projectCircle,
-  unprojectPoint,
-  type Point,
-  type Size,
-  type ViewTransform,
-} from '../overlay/viewTransform';
+import { computeDistance, projectCircle, unprojectPoint, type ViewTransform } from '../overlay/viewTransform';
 import { getCircle, listCircles } from '../scene/editScene';
 import type { CircleId, Scene } from '../scene/types';
+import type { Point, Size } from '@/utils/geometry';
 
 /** Small circles can be grabbed this far from their centre. */
 export const MIN_TOUCH_RADIUS_PT = 26;

@@ -1,4 +1,5 @@
-import type { Point, Rect, Size } from '../overlay/viewTransform';
+import type { Rect } from '../overlay/viewTransform';
+import type { Point, Size } from '@/utils/geometry';
 
 export const LOUPE_DIAMETER_PT = 112;
 const MARGIN_PT = 8;

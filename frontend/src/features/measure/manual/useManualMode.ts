@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { BOULE_DIAMETER_MM, MAX_BOULE_COUNT } from '../geometry/constants';
 import type { Circle, PhotoSize } from '../geometry/types';
 import type { StageEditing, StageTap } from '../overlay/useStageGestures';
-import { computeDistance, type Point } from '../overlay/viewTransform';
+import { computeDistance } from '../overlay/viewTransform';
 import {
   addCircle,
   clampCircle,
@@ -17,6 +17,7 @@ import type { CircleId, CircleKind, Scene } from '../scene/types';
 import type { SceneHistory } from '../scene/useSceneHistory';
 import { useDetector } from '../useDetector';
 import { applySnap } from './applySnap';
+import type { Point } from '@/utils/geometry';
 
 export interface ManualMode extends StageEditing {
   /** What the next tap on the photo places. */

@@ -29,8 +29,8 @@ import {
   getCenter,
   projectCircle,
   unprojectPoint,
-  type Size,
 } from './viewTransform';
+import type { Size } from '@/utils/geometry';
 
 const IDENTITY_VIEW = { scale: 1, offsetX: 0, offsetY: 0 };
 

@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { radii } from '@/constants/theme';
-
-import type { Size } from './viewTransform';
+import { useViewportSize } from '@/hooks/useViewportSize';
+import type { Size } from '@/utils/geometry';
 
 const BACKDROP_BLUR_RADIUS_PT = 28;
 
@@ -16,12 +16,7 @@ interface StageFrameProps {
 
 /** The photo's area. It extends under the rounded corners of the panel below, which `viewport` excludes. */
 export function StageFrame({ photoUri, children }: StageFrameProps): ReactElement {
-  const [viewport, setViewport] = useState<Size | null>(null);
-
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A hidden screen reports an empty layout.
-    if (layout.width > 0 && layout.height > 0) setViewport({ width: layout.width, height: layout.height });
-  }
+  const [viewport, handleLayout] = useViewportSize();
 
   return (
     <View

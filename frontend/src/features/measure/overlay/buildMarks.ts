@@ -8,7 +8,8 @@ import { TEAM_STYLES } from '../scene/teamStyles';
 import type { CircleId } from '../scene/types';
 import type { DistanceLabel, OverlayInput } from './layoutLabels';
 import { findNearestPoint } from './placeLabels';
-import { computeDistance, projectCircle, type Point } from './viewTransform';
+import { computeDistance, projectCircle } from './viewTransform';
+import type { Point } from '@/utils/geometry';
 
 export type Mark = CircleShape | LineShape;
 

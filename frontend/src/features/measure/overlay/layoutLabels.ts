@@ -10,7 +10,8 @@ import type { MeasuredBoule, SceneResult } from '../scene/measureScene';
 import { getRankColor } from '../scene/teamStyles';
 import type { Scene } from '../scene/types';
 import { placeLabels } from './placeLabels';
-import { projectCircle, type Rect, type Size, type ViewTransform } from './viewTransform';
+import { projectCircle, type Rect, type ViewTransform } from './viewTransform';
+import type { Size } from '@/utils/geometry';
 
 export const LABEL_METRICS = { height: 30, borderWidth: 2, rankDiameter: 22, fontSize: 18, rankFontSize: 14 };
 /** Upper bounds for Fredoka SemiBold at `fontSize`, so that a label is sized without a text layout pass. */

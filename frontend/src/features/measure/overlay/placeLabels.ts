@@ -1,7 +1,8 @@
 import range from 'lodash/range';
 
 import type { Circle } from '../geometry/types';
-import { computeDistance, type Point, type Rect, type Size } from './viewTransform';
+import { computeDistance, type Rect } from './viewTransform';
+import type { Point, Size } from '@/utils/geometry';
 
 const EDGE_MARGIN_PT = 4;
 const LABEL_SPACING_PT = 2;

@@ -2,16 +2,7 @@ import clamp from 'lodash/clamp';
 import maxBy from 'lodash/maxBy';
 
 import type { Circle, PhotoSize } from '../geometry/types';
-
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Point, Size } from '@/utils/geometry';
 
 export type Rect = Point & Size;
 

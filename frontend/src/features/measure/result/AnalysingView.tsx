@@ -16,10 +16,11 @@ import { colors } from '@/constants/theme';
 
 import { PhotoImage } from '../overlay/PhotoImage';
 import { StageFrame } from '../overlay/StageFrame';
-import { coverViewport, type Size } from '../overlay/viewTransform';
+import { coverViewport } from '../overlay/viewTransform';
 import { Panel } from './Panel';
 import { usePanelHeightPt } from './usePanelHeightPt';
 import { VerdictSummary } from './VerdictSummary';
+import type { Size } from '@/utils/geometry';
 
 /** The photo's size is unknown until it is decoded, so it is framed as the camera's 3:4 view. */
 const ASSUMED_PHOTO_SIZE = { width: 3, height: 4 };

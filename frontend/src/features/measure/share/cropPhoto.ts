@@ -8,9 +8,9 @@ import {
   frameCircles,
   getCenter,
   unprojectPoint,
-  type Size,
   type ViewTransform,
 } from '../overlay/viewTransform';
+import type { Size } from '@/utils/geometry';
 
 export interface RenderServices {
   detector: Detector;

@@ -6,12 +6,12 @@ import type { Shape } from '@/services/imageRenderer/ImageRenderer';
 import type { PhotoSize } from '../geometry/types';
 import { buildMarks } from '../overlay/buildMarks';
 import { LABEL_METRICS, layoutLabels, type DistanceLabel } from '../overlay/layoutLabels';
-import type { Size } from '../overlay/viewTransform';
 import { describeCaveats, describeVerdict } from '../scene/describeResult';
 import { listCircles } from '../scene/editScene';
 import type { SceneResult } from '../scene/measureScene';
 import type { Scene } from '../scene/types';
 import { frameCrop, readBitmap, type RenderServices } from './cropPhoto';
+import type { Size } from '@/utils/geometry';
 
 /** The image is laid out in points, like a phone screen. Its short side is 1080 px. */
 const SHORT_SIDE_PT = 432;

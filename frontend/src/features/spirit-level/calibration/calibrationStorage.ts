@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
+import { loadStoredValue } from '@/utils/loadStoredValue';
+
 import { isPlausibleCalibration, type Calibration } from './calibration';
 
 export const CALIBRATION_STORAGE_KEY = 'pitchoun.spiritLevelCalibration';
@@ -13,13 +15,7 @@ const recordSchema = z.object({
 
 /** Returns null when no valid calibration is stored; the level then uses the sensor as it is. */
 export async function loadCalibration(): Promise<Calibration | null> {
-  try {
-    const text = await AsyncStorage.getItem(CALIBRATION_STORAGE_KEY);
-    return text === null ? null : recordSchema.parse(JSON.parse(text)).calibration;
-  } catch (error) {
-    console.warn(`Ignoring the unreadable record at ${CALIBRATION_STORAGE_KEY}`, error);
-    return null;
-  }
+  return (await loadStoredValue(CALIBRATION_STORAGE_KEY, recordSchema))?.calibration ?? null;
 }
 
 export function saveCalibration(calibration: Calibration): Promise<void> {

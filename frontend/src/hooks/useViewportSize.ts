@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-import type { Size } from './types';
+import type { Size } from '@/utils/geometry';
 
 /** Returns a view's size, null until its first layout, and its `onLayout` handler. */
 export function useViewportSize(): [Size | null, (event: LayoutChangeEvent) => void] {
