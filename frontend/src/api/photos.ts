@@ -1,5 +1,6 @@
 import { useMutation, useMutationState, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
+import { useSession } from '@/context/SessionContext';
 import type { PickedPhoto } from '@/services/photoPicker/PhotoPicker';
 
 import { gameKeys } from './gameCache';
@@ -25,7 +26,9 @@ interface PhotoUploads {
 export function usePhotoUploads(gameId: string): PhotoUploads {
   const api = useApi();
   const queryClient = useQueryClient();
-  const mutationKey = ['photos', 'upload', gameId];
+  const { profile } = useSession();
+  // The mutation cache outlives a session, and another account must not see these photos.
+  const mutationKey = ['photos', 'upload', profile?.id, gameId];
 
   const { mutate } = useMutation({
     mutationKey,
