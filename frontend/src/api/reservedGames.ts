@@ -1,27 +1,23 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
+import { gameKeys, useMyGames } from './games';
 import { useSocketEvent } from './socket';
 import type { Schemas } from './types';
-import { useApi } from './useApi';
 
-const QUERY_KEY = ['reservedGames'] as const;
-/** iOS keeps at most 64 scheduled notifications. */
-const MAX_GAME_COUNT = 50;
+const QUERY_KEY = gameKeys.mine('upcoming');
 
 function isGameDetail(data: unknown): boolean {
   return typeof data === 'object' && data !== null && 'viewerRelation' in data;
 }
 
-/** The next games in which the signed-in user holds a spot, kept current. Undefined until they have loaded. */
+/**
+ * The next games in which the signed-in user holds a spot, kept current. Undefined until they have loaded.
+ * They are the stored "My games" list, so their rosters are on the phone before the signal is lost.
+ */
 export function useReservedGames(): Schemas['GameCore'][] | undefined {
-  const api = useApi();
   const queryClient = useQueryClient();
-  const { data: games } = useQuery({
-    queryKey: QUERY_KEY,
-    queryFn: async ({ signal }) =>
-      (await api.get('/me/games', { query: { period: 'upcoming', limit: MAX_GAME_COUNT }, signal })).items,
-  });
+  const { data: games } = useMyGames('upcoming');
 
   const refetchGames = useCallback(async () => {
     // Invalidation alone would keep a first load that started before the change.
@@ -39,11 +35,6 @@ export function useReservedGames(): Schemas['GameCore'][] | undefined {
     [queryClient, refetchGames],
   );
 
-  function handleGameEvent({ game }: Schemas['GameEvent']): void {
-    if (games?.some(({ id }) => id === game.id)) void refetchGames();
-  }
-  useSocketEvent('game.updated', handleGameEvent);
-  useSocketEvent('spots.changed', handleGameEvent);
   useSocketEvent('notification.new', ({ notification }) => {
     if (notification.kind === 'removed_from_game') void refetchGames();
   });

@@ -1,16 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { findMyGame } from '@/api/gameCache';
 import { useInbox } from '@/api/inbox';
+import { createQueryClient } from '@/api/queryClient';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { Text } from '@/components/Text';
-import { createInvitation, createProfile } from '@test/factories';
+import { createGame, createInvitation, createProfile } from '@test/factories';
 import { getCurrentRoute, pressButton, renderAccountScreens } from '@test/renderAccountScreens';
 import { createFakeServer, FakeApiError } from '@test/renderWithProviders';
 
 import { useAccountData } from './accountData';
 import { useSession } from './SessionContext';
 import { loadSession, saveSession } from './sessionStorage';
+import { loadStoredState } from './useStoredState';
+
+/** The persister writes at most once a second. */
+const CACHE_WRITE_TIMEOUT_MS = 5000;
 
 const profile = createProfile();
 
@@ -45,6 +51,24 @@ it('makes no request and opens no socket when signed out', async () => {
   await act(async () => undefined);
 
   expect({ requests: server.requests, sockets: socket.openedTokens }).toEqual({ requests: [], sockets: [] });
+});
+
+it('stores an upcoming game for offline scoring, although no screen has shown it', async () => {
+  const game = createGame({ viewerRelation: 'organizer' });
+  await saveSession({ token: 'test-token', profile });
+
+  renderAccountScreens(undefined, {
+    profile,
+    server: createFakeServer({ myGames: { upcoming: [game], past: [] } }),
+  });
+
+  await waitFor(
+    async () => {
+      const { queryClient } = await loadStoredState(createQueryClient(Infinity));
+      expect(findMyGame(queryClient, game.id)).toEqual(game);
+    },
+    { timeout: CACHE_WRITE_TIMEOUT_MS },
+  );
 });
 
 describe.each(['timeout', 'network', 503])('during the outage %s', (outage) => {
