@@ -4,7 +4,7 @@ import { registerAccount } from '../support/accounts';
 import { pressShutter } from '../support/camera';
 import { captureScreen } from '../support/captureScreen';
 import { expect, setPreviewSettings, test } from '../support/fixtures';
-import { createGameWithGuests, getMatchPath, GUESTS, startMatch } from '../support/matches';
+import { publishGameWithGuests, getMatchPath, GUESTS, startMatch } from '../support/matches';
 
 const GRANTED = { cameraPermission: 'granted' } as const;
 
@@ -91,7 +91,7 @@ test('hands-free', async ({ page, openApp, t }) => {
 
 test('camera opened from a match', async ({ page, openApp, t }) => {
   const account = await registerAccount({ displayName: 'Léa' });
-  const match = await startMatch(account, await createGameWithGuests(account, GUESTS));
+  const match = await startMatch(account, await publishGameWithGuests(account, GUESTS));
   await openApp({ account, path: getMatchPath(match) });
 
   await page.getByRole('button', { name: t('matches.measure') }).click();

@@ -5,7 +5,7 @@ import { registerAccount } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { API_URL } from '../support/environment';
 import { setPreviewSettings, test } from '../support/fixtures';
-import { getInput, pressButton } from '../support/signIn';
+import { getInput, pressButton } from '../support/locators';
 
 test('courts, signed out', async ({ page, openApp, t }) => {
   await openApp({ path: '/courts', settings: { locationPermission: 'undetermined' } });

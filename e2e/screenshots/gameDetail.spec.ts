@@ -11,13 +11,12 @@ import {
   createGuests,
   getInvitePath,
   getLocalDate,
-  getVisibleText,
   publishGame,
   reserveSpot,
   test,
 } from '../support/games';
 import { startMatch, WINNING_ENDS } from '../support/matches';
-import { pressButton } from '../support/signIn';
+import { getVisibleText, pressButton } from '../support/locators';
 
 const FIELD_POSITION = { lat: 43.124, lng: 5.935 };
 const settings = { position: { lat: 43.133, lng: 5.927 } };

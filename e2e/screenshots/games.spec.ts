@@ -12,7 +12,7 @@ import {
   reserveSpot,
   test,
 } from '../support/games';
-import { pressButton } from '../support/signIn';
+import { pressButton } from '../support/locators';
 
 const TOWN_WITHOUT_GAMES = { lat: 44.518, lng: 3.5 };
 const LONG_FIELD_NAME = 'Boulodrome municipal Jean-Baptiste Poquelin de Saint-Rémy';

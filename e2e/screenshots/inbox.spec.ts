@@ -2,14 +2,10 @@ import { registerAccount } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { API_URL } from '../support/environment';
 import { expect, setPreviewSettings, test } from '../support/fixtures';
-import { createGameWithGuests, GUESTS, startMatch, WINNING_ENDS } from '../support/matches';
-import {
-  invitePlayer,
-  listNotificationKinds,
-  makeDiscoverable,
-  publishGame,
-  reserveSpot,
-} from '../support/notifications';
+import { publishGameWithGuests, GUESTS, startMatch, WINNING_ENDS } from '../support/matches';
+import { listNotificationKinds } from '../support/notifications';
+import { invitePlayer, publishGameOnNewField, reserveSpot } from '../support/games';
+import { makeDiscoverable } from '../support/players';
 
 test('inbox, signed out', async ({ page, openApp }) => {
   await openApp({ path: '/inbox' });
@@ -38,21 +34,21 @@ test('inbox with content, then offline', async ({ page, openApp, t }) => {
     level: 'expert',
   });
   await makeDiscoverable(lea);
-  await startMatch(lea, await createGameWithGuests(lea, GUESTS.slice(0, 3)), {
+  await startMatch(lea, await publishGameWithGuests(lea, GUESTS.slice(0, 3)), {
     format: 'doubles',
     ends: WINNING_ENDS,
   });
-  await reserveSpot(marie, (await publishGame(lea, { startsInMin: 45 })).id);
-  const cancelledGame = await publishGame(karim, { fieldName: 'Parc Jourdan' });
-  await reserveSpot(lea, cancelledGame.id);
+  await reserveSpot(marie, await publishGameOnNewField(lea, { startsInMin: 45 }));
+  const cancelledGame = await publishGameOnNewField(karim, { fieldName: 'Parc Jourdan' });
+  await reserveSpot(lea, cancelledGame);
   await karim.api.post('/games/{gameId}/cancel', { path: { gameId: cancelledGame.id } });
-  const fullGame = await publishGame(marie, {
+  const fullGame = await publishGameOnNewField(marie, {
     fieldName: 'Boulodrome municipal Jean-Baptiste Marius',
     maxPlayers: 2,
   });
-  await invitePlayer(marie, fullGame.id, lea);
-  await reserveSpot(karim, fullGame.id);
-  await invitePlayer(karim, (await publishGame(karim, { fieldName: 'Place des Lices' })).id, lea);
+  await invitePlayer(marie, fullGame, lea);
+  await reserveSpot(karim, fullGame);
+  await invitePlayer(karim, await publishGameOnNewField(karim, { fieldName: 'Place des Lices' }), lea);
   await karim.api.put('/friends/{playerId}', { path: { playerId: lea.profile.id } });
   await expect.poll(() => listNotificationKinds(lea)).toEqual(expect.arrayContaining(['recap', 'reminder']));
 

@@ -6,10 +6,9 @@ import { API_URL } from '../support/environment';
 import { expect, setPreviewSettings, test } from '../support/fixtures';
 import {
   addEnd,
-  createGameWithGuests,
+  publishGameWithGuests,
   dragPlayer,
   expectScore,
-  getButton,
   getMatchPath,
   getScoreCard,
   getTeamsPath,
@@ -17,6 +16,7 @@ import {
   startMatch,
   WINNING_ENDS,
 } from '../support/matches';
+import { getButton } from '../support/locators';
 
 const LONG_NAME = 'Marie-Christine de La Tour-Saint-Maximin';
 const LEVELS = ['beginner', 'intermediate', 'confirmed', 'expert'];
@@ -34,7 +34,7 @@ const FANNY_ENDS = [
 
 async function createGame(guests = GUESTS.slice(0, 5), displayName = 'Léa') {
   const account = await registerAccount({ displayName, level: 'expert' });
-  return { account, game: await createGameWithGuests(account, guests) };
+  return { account, game: await publishGameWithGuests(account, guests) };
 }
 
 test('teams', async ({ page, t, openApp }) => {

@@ -5,16 +5,14 @@ import { registerAccount } from '../support/accounts';
 import { pressShutter } from '../support/camera';
 import { captureScreen } from '../support/captureScreen';
 import { expect, setPreviewSettings, test } from '../support/fixtures';
-import { createGameWithGuests, getMatchPath, GUESTS, startMatch } from '../support/matches';
+import { publishGameWithGuests, getMatchPath, GUESTS, startMatch } from '../support/matches';
 import {
   assignTeams,
   blockModels,
   EIGHT_BOULES,
   FIVE_BOULES,
   FOUR_BOULES,
-  getButton,
   getCircle,
-  getHeading,
   getSavedRows,
   openSavedList,
   openSavedRow,
@@ -30,6 +28,7 @@ import {
   OVERSIZED_PHOTO,
   UNREADABLE_PHOTO,
 } from '../support/testPhotos';
+import { getButton, getHeading } from '../support/locators';
 
 test('capture, result and manual', async ({ page, openApp, t, locale }) => {
   let releaseModels;
@@ -164,7 +163,7 @@ test('model unavailable', async ({ page, openApp, t }) => {
 
 test('result for a match', async ({ page, openApp, t }) => {
   const organizer = await registerAccount({ displayName: 'Marie-Antoinette de la Tour du Pin Chamb' });
-  const match = await startMatch(organizer, await createGameWithGuests(organizer, GUESTS.slice(0, 5)));
+  const match = await startMatch(organizer, await publishGameWithGuests(organizer, GUESTS.slice(0, 5)));
   await openApp({
     account: organizer,
     path: getMatchPath(match),

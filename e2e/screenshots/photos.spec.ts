@@ -1,12 +1,12 @@
 import { registerAccount } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { setPreviewSettings, test } from '../support/fixtures';
-import { publishGame } from '../support/notifications';
 import { addPhotos } from '../support/photos';
+import { publishGameOnNewField } from '../support/games';
 
 test('game photos', async ({ page, openApp, t }) => {
   const account = await registerAccount();
-  await openApp({ path: `/games/${(await publishGame(account)).id}`, account });
+  await openApp({ path: `/games/${(await publishGameOnNewField(account)).id}`, account });
   await addPhotos(page, t, ['scene-1032.jpg', 'scene-1037.jpg', 'scene-1014.jpg']);
   await page.getByRole('button', { name: t('photos.photoTitle', { number: 3, total: 3 }) }).click();
   await page.getByRole('dialog').locator('img').waitFor();

@@ -2,9 +2,9 @@ import { moveNorth } from '../../dev/src/demoPositions';
 import { registerAccount } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { publishGame } from '../support/notifications';
-import { createIsolatedPosition, registerDiscoverablePlayer } from '../support/players';
-import { pressButton } from '../support/signIn';
+import { registerDiscoverablePlayer } from '../support/players';
+import { pressButton } from '../support/locators';
+import { createIsolatedPosition, publishGameOnNewField } from '../support/games';
 
 test('players, signed out', async ({ page, openApp }) => {
   await openApp({ path: '/players' });
@@ -28,7 +28,7 @@ test('players, empty', async ({ page, openApp, t }) => {
 test('players and invitations', async ({ page, openApp, t }) => {
   const position = createIsolatedPosition();
   const lea = await registerDiscoverablePlayer(position, {});
-  const game = await publishGame(lea);
+  const game = await publishGameOnNewField(lea);
   const karim = await registerDiscoverablePlayer(position, {
     displayName: 'Karim',
     level: 'expert',

@@ -4,8 +4,10 @@ import { createApi, createEmail, PASSWORD, registerAccount } from '../support/ac
 import { pressShutter } from '../support/camera';
 import { API_URL, MAILBOX_URL } from '../support/environment';
 import { expect, setPreviewSettings, test } from '../support/fixtures';
-import { publishGame, readPushState, reserveSpot } from '../support/notifications';
-import { getInput, pressButton, signIn, signUp } from '../support/signIn';
+import { readPushState } from '../support/notifications';
+import { signIn, signUp } from '../support/signIn';
+import { getInput, pressButton } from '../support/locators';
+import { publishGameOnNewField, reserveSpot } from '../support/games';
 
 async function readEmailCode(request: APIRequestContext, email: string) {
   const response = await request.get(`${MAILBOX_URL}/messages`, { params: { to: email } });
@@ -114,7 +116,7 @@ test('signing out removes the account from the phone and revokes its session', a
   t,
 }) => {
   const account = await registerAccount();
-  const game = await publishGame(account, { fieldName: 'Jardin de Léa' });
+  const game = await publishGameOnNewField(account, { fieldName: 'Jardin de Léa' });
   await openApp({ path: `/games/${game.id}`, account });
   const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
   await expect.poll(readStorage).toContain('Jardin de Léa');
@@ -140,7 +142,7 @@ test('airplane mode keeps the player signed in, with the cached inbox after a re
   t,
 }) => {
   const account = await registerAccount();
-  await reserveSpot(await registerAccount({ displayName: 'Karim' }), (await publishGame(account)).id);
+  await reserveSpot(await registerAccount({ displayName: 'Karim' }), await publishGameOnNewField(account));
   const notification = page.getByText(t('notifications.titles.player_joined', { name: 'Karim' }));
   await openApp({ path: '/inbox', account });
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('player_joined');
@@ -158,8 +160,8 @@ test.describe('deletion', { tag: '@check-12' }, () => {
     const organizer = await registerAccount({ displayName: 'Léa', level: 'expert' });
     await organizer.api.patch('/me', { body: { style: 'Au fer' } });
     const participant = await registerAccount({ displayName: 'Karim' });
-    const game = await publishGame(organizer);
-    await reserveSpot(participant, game.id);
+    const game = await publishGameOnNewField(organizer);
+    await reserveSpot(participant, game);
     return { organizer, participant, game };
   }
 

@@ -1,7 +1,7 @@
 import { moveNorth } from '../../dev/src/demoPositions';
 import { registerAccount } from '../support/accounts';
 import { expect, setPreviewSettings, test } from '../support/fixtures';
-import { getInput, pressButton } from '../support/signIn';
+import { getInput, pressButton } from '../support/locators';
 
 const CAHORS = { lat: 44.449, lng: 1.44 };
 

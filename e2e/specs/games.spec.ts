@@ -10,13 +10,13 @@ import {
   createIsolatedPosition,
   getGameCards,
   getInvitePath,
-  getVisibleText,
   publishGame,
   reserveSpot,
   test,
 } from '../support/games';
 import { fetchGame } from '../support/matches';
-import { getInput, pressButton, signIn, signUp } from '../support/signIn';
+import { signIn, signUp } from '../support/signIn';
+import { getInput, getVisibleText, pressButton } from '../support/locators';
 
 test(
   'reserving the last spot fills the game on every device',

@@ -3,10 +3,8 @@ import { expect, setPreviewSettings, test } from '../support/fixtures';
 import {
   blockModels,
   FOUR_BOULES,
-  getButton,
   getCenter,
   getCircle,
-  getHeading,
   getSample,
   getTeamRadio,
   holdDrag,
@@ -17,6 +15,7 @@ import {
   waitForVerdict,
 } from '../support/measurements';
 import { composePhotoWithoutBoules, composePhotoWithoutJack } from '../support/testPhotos';
+import { getButton, getHeading } from '../support/locators';
 
 const SAMPLE = getSample(FOUR_BOULES);
 

@@ -11,10 +11,8 @@ import {
   assignTeams,
   FIVE_BOULES,
   FOUR_BOULES,
-  getButton,
   getCenter,
   getCircle,
-  getHeading,
   getSample,
   getSamplePath,
   openSavedList,
@@ -25,6 +23,7 @@ import {
   waitForVerdict,
 } from '../support/measurements';
 import { composeTiePhoto, MISSING_PHOTO, OVERSIZED_PHOTO, UNREADABLE_PHOTO } from '../support/testPhotos';
+import { getButton, getHeading } from '../support/locators';
 
 test(
   'measures four boules signed out and offline, with no request',

@@ -3,16 +3,11 @@ import type { TFunction } from 'i18next';
 
 import { registerAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import {
-  invitePlayer,
-  listNotificationKinds,
-  makeDiscoverable,
-  MINUTE_MS,
-  publishGame,
-  readPushState,
-  reserveSpot,
-} from '../support/notifications';
-import { pressButton } from '../support/signIn';
+import { listNotificationKinds, readPushState } from '../support/notifications';
+import { pressButton } from '../support/locators';
+import { invitePlayer, publishGameOnNewField, reserveSpot } from '../support/games';
+import { makeDiscoverable } from '../support/players';
+import { MINUTE_MS } from '../../frontend/src/constants/time';
 
 /** Beyond the default lead time of 60 minutes. */
 const LATER_START_MIN = 90;
@@ -43,7 +38,7 @@ test.describe('reminders', { tag: '@check-10' }, () => {
     openApp,
     t,
   }) => {
-    const game = await publishGame(await registerAccount(), { startsInMin: LATER_START_MIN });
+    const game = await publishGameOnNewField(await registerAccount(), { startsInMin: LATER_START_MIN });
     await openApp({ path: `/games/${game.id}`, account: await registerAccount() });
     await reserveOpenGame(page, t);
     await expect
@@ -68,15 +63,15 @@ test.describe('reminders', { tag: '@check-10' }, () => {
     const organizer = await registerAccount();
     const player = await registerAccount();
     const control = await registerAccount();
-    const laterGame = await publishGame(organizer, { startsInMin: LATER_START_MIN });
-    const imminentGame = await publishGame(organizer, { startsInMin: IMMINENT_START_MIN });
+    const laterGame = await publishGameOnNewField(organizer, { startsInMin: LATER_START_MIN });
+    const imminentGame = await publishGameOnNewField(organizer, { startsInMin: IMMINENT_START_MIN });
     await openApp({ path: '/profile', account: player });
     await turnToggleOff(page, t('profile.toggles.reminders'));
 
     await openApp({ path: `/games/${laterGame.id}` });
     await reserveOpenGame(page, t);
-    await reserveSpot(player, imminentGame.id);
-    await reserveSpot(control, imminentGame.id);
+    await reserveSpot(player, imminentGame);
+    await reserveSpot(control, imminentGame);
     // The prompt shows that the phone knows the reservation; the control's row shows that a sweep has run since.
     await expect.poll(async () => (await readPushState(page)).permission).toBe('granted');
     await expect.poll(() => listNotificationKinds(control)).toEqual(['reminder']);
@@ -90,8 +85,8 @@ test.describe('reminders', { tag: '@check-10' }, () => {
 test('a game that moves takes its reminder along', async ({ page, openApp }) => {
   const organizer = await registerAccount();
   const player = await registerAccount();
-  const game = await publishGame(organizer, { startsInMin: 3 * 24 * 60 });
-  await reserveSpot(player, game.id);
+  const game = await publishGameOnNewField(organizer, { startsInMin: 3 * 24 * 60 });
+  await reserveSpot(player, game);
   await openApp({ path: '/profile', account: player });
   await expect.poll(async () => (await readPushState(page)).scheduled).toHaveLength(1);
 
@@ -111,8 +106,8 @@ test.describe('an invitation', () => {
     const organizer = await registerAccount({ displayName: 'Karim' });
     const player = await registerAccount();
     await makeDiscoverable(player);
-    const game = await publishGame(organizer);
-    return { player, game, sendInvitation: () => invitePlayer(organizer, game.id, player) };
+    const game = await publishGameOnNewField(organizer);
+    return { player, game, sendInvitation: () => invitePlayer(organizer, game, player) };
   }
 
   /** Resolves once the server has accepted the socket, which it confirms with a Socket.IO CONNECT packet. */

@@ -8,12 +8,12 @@ import {
   createGuests,
   createIsolatedPosition,
   getLocalDate,
-  getVisibleText,
   listUpcomingGames,
   publishGame,
   test,
 } from '../support/games';
-import { getInput, pressButton, signIn } from '../support/signIn';
+import { signIn } from '../support/signIn';
+import { getInput, getVisibleText, pressButton } from '../support/locators';
 
 const CAHORS = { lat: 44.448, lng: 1.441 };
 const PARIS = { lat: 48.8566, lng: 2.3522 };

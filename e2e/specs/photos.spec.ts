@@ -1,12 +1,12 @@
 import { registerAccount } from '../support/accounts';
 import { expect, setPreviewSettings, test } from '../support/fixtures';
-import { publishGame } from '../support/notifications';
 import { addPhotos } from '../support/photos';
-import { pressButton } from '../support/signIn';
+import { pressButton } from '../support/locators';
+import { publishGameOnNewField } from '../support/games';
 
 test('a photo that fails to upload is sent by a retry', async ({ page, openApp, t }) => {
   const account = await registerAccount();
-  const game = await publishGame(account);
+  const game = await publishGameOnNewField(account);
   await openApp({ path: `/games/${game.id}`, account });
   await page.getByRole('button', { name: t('photos.add') }).waitFor();
   await setPreviewSettings(page, { isOnline: false });

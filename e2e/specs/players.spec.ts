@@ -1,13 +1,13 @@
 import { registerAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { publishGame } from '../support/notifications';
-import { createIsolatedPosition, registerDiscoverablePlayer } from '../support/players';
-import { pressButton } from '../support/signIn';
+import { registerDiscoverablePlayer } from '../support/players';
+import { pressButton } from '../support/locators';
+import { createIsolatedPosition, publishGameOnNewField } from '../support/games';
 
 test('a player found by role receives an invitation', async ({ page, openApp, t }) => {
   const position = createIsolatedPosition();
   const organizer = await registerAccount();
-  const game = await publishGame(organizer);
+  const game = await publishGameOnNewField(organizer);
   const shooter = await registerDiscoverablePlayer(position, { displayName: 'Karim', role: 'shooter' });
   await registerDiscoverablePlayer(position, { displayName: 'Odile', role: 'pointer' });
   await openApp({ path: '/players', account: organizer, settings: { position } });

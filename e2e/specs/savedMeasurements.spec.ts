@@ -5,8 +5,6 @@ import {
   createSampleRecord,
   FIVE_BOULES,
   FOUR_BOULES,
-  getButton,
-  getHeading,
   getSavedRows,
   listStoredFiles,
   openSavedList,
@@ -14,6 +12,7 @@ import {
   readStoredRecords,
   waitForVerdict,
 } from '../support/measurements';
+import { getButton, getHeading } from '../support/locators';
 
 const CAMERA_SETTINGS = { cameraPermission: 'granted', photo: FOUR_BOULES } as const;
 

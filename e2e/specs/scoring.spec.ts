@@ -3,20 +3,20 @@ import { pressShutter } from '../support/camera';
 import { expect, setPreviewSettings, test } from '../support/fixtures';
 import {
   addEnd,
-  createGameWithGuests,
+  publishGameWithGuests,
   expectScore,
   fetchGame,
-  getButton,
   getMatchPath,
   getTeamsPath,
   GUESTS,
   startMatch,
   WINNING_ENDS,
 } from '../support/matches';
+import { getButton } from '../support/locators';
 
 async function createMatch(options = {}) {
   const organizer = await registerAccount();
-  const game = await createGameWithGuests(organizer, GUESTS.slice(0, 5));
+  const game = await publishGameWithGuests(organizer, GUESTS.slice(0, 5));
   return { organizer, game, match: await startMatch(organizer, game, options) };
 }
 
@@ -127,7 +127,7 @@ test('a match scored partly offline survives a restart and is saved once', async
 
 test('a match drawn offline is sent while another screen is open', async ({ page, t, openApp }) => {
   const organizer = await registerAccount();
-  const game = await createGameWithGuests(organizer, GUESTS.slice(0, 3));
+  const game = await publishGameWithGuests(organizer, GUESTS.slice(0, 3));
   await openApp({ account: organizer, path: getTeamsPath(game) });
   await waitForCachedGame(page, game.id);
   await restartOffline(page);
@@ -190,7 +190,7 @@ test('a participant watches the score live and cannot change it', async ({
     registerAccount(),
     registerAccount({ displayName: 'Karim' }),
   ]);
-  const { id: gameId } = await createGameWithGuests(organizer, []);
+  const { id: gameId } = await publishGameWithGuests(organizer, []);
   await participant.api.post('/games/{gameId}/reserve', { path: { gameId } });
   const match = await startMatch(organizer, await fetchGame(organizer, gameId), { format: 'singles' });
   await openApp({ account: organizer, path: getMatchPath(match) });

@@ -1,15 +1,15 @@
 import { registerAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import {
-  createGameWithGuests,
+  publishGameWithGuests,
   dragPlayer,
   expectScore,
   fetchGame,
-  getButton,
   getTeamsPath,
   GUESTS,
   startMatch,
 } from '../support/matches';
+import { getButton } from '../support/locators';
 
 // The lifted row settles with a spring, which reduced motion would skip.
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
@@ -25,7 +25,7 @@ async function listNames(page, title) {
 
 async function openTeams(openApp, guests) {
   const organizer = await registerAccount({ level: 'expert' });
-  const game = await createGameWithGuests(organizer, guests);
+  const game = await publishGameWithGuests(organizer, guests);
   await openApp({ account: organizer, path: getTeamsPath(game) });
   return { organizer, game };
 }
@@ -86,7 +86,7 @@ test('a long press on a row drags it without selecting it', async ({ page, openA
 
 test('a new draw replaces the playing match and brings in those who sat out', async ({ page, openApp }) => {
   const organizer = await registerAccount();
-  const game = await createGameWithGuests(organizer, GUESTS.slice(0, 4));
+  const game = await publishGameWithGuests(organizer, GUESTS.slice(0, 4));
   const firstMatch = await startMatch(organizer, game, { format: 'doubles', ends: [['A', 2]] });
   await openApp({ account: organizer, path: getTeamsPath(game) });
 

@@ -2,10 +2,11 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { setPreviewSettings } from './fixtures';
+import { getButton } from './locators';
 
 // The slope differs enough between the two positions for the app to see that the phone was handled.
 export const FIRST_POSITION = { degrees: 1.5, highSideDegrees: 40 };
-export const SECOND_POSITION = { degrees: 1.5, highSideDegrees: 220 };
+const SECOND_POSITION = { degrees: 1.5, highSideDegrees: 220 };
 
 /** Lays the phone in its second position, and leaves it there while the sensor delivers a few samples. */
 export async function turnPhone(page: Page) {
@@ -16,7 +17,7 @@ export async function turnPhone(page: Page) {
 }
 
 export function pressCalibrationButton(page: Page, t: TFunction, key: string) {
-  return page.getByRole('button', { name: t(`spiritLevel.calibration.${key}`), exact: true }).click();
+  return getButton(page, t(`spiritLevel.calibration.${key}`)).click();
 }
 
 /** Takes both readings, starting from the calibration's introduction with the phone in FIRST_POSITION. */

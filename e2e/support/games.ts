@@ -7,18 +7,19 @@ import { addDays, getWallClock } from '../../frontend/src/features/schedule/wall
 import type { Position } from '../../frontend/src/services/location/LocationService';
 import { registerAccount, type Account } from './accounts';
 import { test as base } from './fixtures';
+import { MINUTE_MS } from '../../frontend/src/constants/time';
 
-type Game = Schemas['GameDetail'];
-type Guest = Omit<Schemas['GuestInput'], 'id'>;
+export type Game = Schemas['GameDetail'];
+export type Guest = Omit<Schemas['GuestInput'], 'id'>;
 
-export type GameOptions = Partial<Omit<Schemas['CreateGameRequest'], 'guests'>> & { guests?: Guest[] };
+type GameOptions = Partial<Omit<Schemas['CreateGameRequest'], 'guests'>> & { guests?: Guest[] };
 
 /** The date in Paris, `dayCount` days from now. */
 export function getLocalDate(dayCount: number) {
   return addDays(getWallClock(Date.now(), 'Europe/Paris').localDate, dayCount);
 }
 
-/** A random position in central Asia, so that no other test's game is within its search radius. */
+/** A random position in central Asia, so that no other test's game or player is within its search radius. */
 export function createIsolatedPosition(): Position {
   return { lat: randomInt(40_000, 60_000) / 1000, lng: randomInt(50_000, 110_000) / 1000 };
 }
@@ -62,6 +63,23 @@ export function publishGame(
   });
 }
 
+/** Publishes a game on a field far from the other specs' search areas. */
+export async function publishGameOnNewField(
+  organizer: Account,
+  { startsInMin = 24 * 60, fieldName = 'Place du Marché', maxPlayers = 6 } = {},
+) {
+  const field = await createField(organizer, { lat: 48.079, lng: 7.358 }, fieldName, 'Colmar');
+  const start = getWallClock(Date.now() + startsInMin * MINUTE_MS, field.timeZone);
+  return publishGame(organizer, field, { ...start, maxPlayers });
+}
+
+export function invitePlayer({ api }: Account, game: Game, { profile }: Account) {
+  return api.post('/games/{gameId}/invitations', {
+    path: { gameId: game.id },
+    body: { playerId: profile.id },
+  });
+}
+
 export function reserveSpot({ api }: Account, game: Game) {
   return api.post('/games/{gameId}/reserve', { path: { gameId: game.id } });
 }
@@ -76,10 +94,6 @@ export function getInvitePath(game: Game) {
 
 export function getGameCards(page: Page) {
   return page.getByTestId('game-card').filter({ visible: true });
-}
-
-export function getVisibleText(page: Page, text: string) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
 }
 
 export const test = base.extend<{ organizer: Account }>({

@@ -6,15 +6,14 @@ import type { TFunction } from 'i18next';
 import type { Schemas } from '../../frontend/src/api/types';
 import type { Account } from './accounts';
 import { expect } from './fixtures';
+import { getButton } from './locators';
+import { createField, getLocalDate, publishGame, type Game, type Guest } from './games';
 
-type Game = Schemas['GameDetail'];
 type Match = Schemas['Match'];
-export type Guest = Omit<Schemas['GuestInput'], 'id'>;
-export type Side = 'A' | 'B';
-export type EndEntry = [side: Side, points: number];
+type Side = 'A' | 'B';
+type EndEntry = [side: Side, points: number];
 
 const TEAM_SIZES = { singles: 1, doubles: 2, triples: 3 };
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const GUESTS: Guest[] = [
   { name: 'Karim', level: 'confirmed', role: 'shooter' },
@@ -39,21 +38,12 @@ export const WINNING_ENDS: EndEntry[] = [
 ];
 
 /** Publishes tomorrow's game on a field far from the other specs' search areas. */
-export async function createGameWithGuests({ api }: Account, guests: Guest[]) {
-  const field = await api.post('/fields', {
-    body: { id: randomUUID(), name: 'Place des Lices', address: 'Vannes', lat: 47.657, lng: -2.756 },
-  });
-  return api.post('/games', {
-    body: {
-      id: randomUUID(),
-      fieldId: field.id,
-      localDate: new Date(Date.now() + DAY_MS).toISOString().slice(0, 10),
-      localTime: '18:30',
-      level: 'intermediate',
-      maxPlayers: Math.min(guests.length + 2, 24),
-      visibility: 'public',
-      guests: guests.map((guest) => ({ id: randomUUID(), ...guest })),
-    },
+export async function publishGameWithGuests(organizer: Account, guests: Guest[]) {
+  const field = await createField(organizer, { lat: 47.657, lng: -2.756 }, 'Place des Lices', 'Vannes');
+  return publishGame(organizer, field, {
+    localDate: getLocalDate(1),
+    maxPlayers: Math.min(guests.length + 2, 24),
+    guests,
   });
 }
 
@@ -96,10 +86,6 @@ export function getTeamsPath(game: Game) {
 
 export function getMatchPath(match: Match) {
   return `/games/${match.gameId}/matches/${match.id}`;
-}
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export function getScoreCard(page: Page, t: TFunction, side: Side, score: number) {

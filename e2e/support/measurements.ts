@@ -10,6 +10,7 @@ import type { Vector3 } from '../../frontend/src/features/measure/geometry/types
 import type { Scene } from '../../frontend/src/features/measure/scene/types';
 import { createRecord } from '../../frontend/src/features/measure/storage/measurementRecord';
 import { expect } from './fixtures';
+import { getButton } from './locators';
 
 const SAMPLES_DIRECTORY = path.resolve(__dirname, '../../dev/samples');
 const HOUR_MS = 60 * 60 * 1000;
@@ -73,14 +74,6 @@ export async function seedMeasurements(page: Page, measurements: SeededMeasureme
 
 export function listStoredFiles(page: Page) {
   return page.evaluate(async () => (await (await caches.open('documents')).keys()).map(({ url }) => url));
-}
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getHeading(page: Page, name: string) {
-  return page.getByRole('heading', { name, exact: true });
 }
 
 export function getSavedRows(page: Page) {

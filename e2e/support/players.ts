@@ -1,13 +1,10 @@
-import random from 'lodash/random';
-
 import type { Schemas } from '../../frontend/src/api/types';
-import { registerAccount } from './accounts';
+import type { Position } from '../../frontend/src/services/location/LocationService';
+import { registerAccount, type Account } from './accounts';
 
-type Position = { lat: number; lng: number };
-
-/** A position in Siberia, so that a spec's search area holds only the players that it creates. */
-export function createIsolatedPosition(): Position {
-  return { lat: random(52, 70), lng: random(60, 135) };
+/** A player can invite or befriend only someone whom they can see. */
+export function makeDiscoverable({ api }: Account, { lat, lng }: Position = { lat: 48.08, lng: 7.36 }) {
+  return api.patch('/me', { body: { discoverable: true, approxLat: lat, approxLng: lng } });
 }
 
 export async function registerDiscoverablePlayer(
@@ -15,8 +12,7 @@ export async function registerDiscoverablePlayer(
   profile: Schemas['UpdateProfileRequest'],
 ) {
   const account = await registerAccount();
-  await account.api.patch('/me', {
-    body: { discoverable: true, approxLat: position.lat, approxLng: position.lng, ...profile },
-  });
+  await account.api.patch('/me', { body: profile });
+  await makeDiscoverable(account, position);
   return account;
 }

@@ -2,15 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { PASSWORD } from './accounts';
-
-/** Screens below the top one stay in the page, hidden. */
-export function getInput(page: Page, label: string) {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true });
-}
-
-export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
+import { getInput, pressButton } from './locators';
 
 /** Fills and submits the open sign-in screen. */
 export async function signIn(page: Page, t: TFunction, email: string, password = PASSWORD) {
