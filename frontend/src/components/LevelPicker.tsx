@@ -11,7 +11,8 @@ import { FormField } from './FormField';
 import { LevelDots } from './LevelDots';
 import { Text } from './Text';
 
-// The options wrap in pairs, so a narrow screen shows a 2 × 2 grid.
+// The options wrap in pairs, so a narrow screen shows a 2 × 2 grid. A pair has a fixed height because
+// Yoga otherwise measures it as wide as the row.
 const LEVEL_PAIRS = chunk(LEVELS, 2);
 
 interface LevelPickerProps {
@@ -25,7 +26,7 @@ export function LevelPicker({ value, onChange }: LevelPickerProps): ReactElement
     <FormField label={t('common.level')}>
       <View role="radiogroup" aria-label={t('common.level')} className="flex-row flex-wrap gap-1.5">
         {LEVEL_PAIRS.map((levels) => (
-          <View key={levels[0]} className="grow flex-row gap-1.5">
+          <View key={levels[0]} className="h-14 grow flex-row gap-1.5">
             {levels.map((level) => (
               <Pressable
                 key={level}
@@ -34,7 +35,7 @@ export function LevelPicker({ value, onChange }: LevelPickerProps): ReactElement
                 aria-checked={level === value}
                 onPress={() => onChange(level)}
                 className={clsx(
-                  'min-h-14 grow items-center justify-center gap-1 rounded-control border-2 px-1.5 active:opacity-60',
+                  'grow items-center justify-center gap-1 rounded-control border-2 px-1.5 active:opacity-60',
                   getSelectionClass(level === value),
                 )}
               >
