@@ -164,24 +164,24 @@ describe('drawLineup', () => {
     });
   });
 
-  it('never benches a player in two consecutive draws', () => {
+  it('never makes a player inactive in two consecutive draws', () => {
     assertProperty(anyOptions, (options) => {
       const history = [];
-      const benches = range(4).map((drawIndex) => {
+      const inactiveIdsByDraw = range(4).map((drawIndex) => {
         const lineup = drawLineup({ ...options, seed: options.seed + drawIndex, history });
         history.push(getIds(lineup.pairings.flat(2)));
         return getIds([...lineup.waitingTeam, ...lineup.substitutes]);
       });
 
-      const repeats = benches.flatMap((bench, index) =>
-        bench.filter((id) => benches[index - 1]?.includes(id)),
+      const repeats = inactiveIdsByDraw.flatMap((inactiveIds, index) =>
+        inactiveIds.filter((id) => inactiveIdsByDraw[index - 1]?.includes(id)),
       );
 
       expect(repeats).toEqual([]);
     });
   });
 
-  it('benches each of five players once in five doubles draws', () => {
+  it('makes each of five players the substitute once in five doubles draws', () => {
     const players = createPlayers([1, 2, 3, 4, 2]);
     const history = [];
 

@@ -27,7 +27,7 @@ export interface DrawOptions<Player extends DrawPlayer> {
   history?: readonly (readonly string[])[];
 }
 
-type GetBenchRank = (player: DrawPlayer) => number;
+type GetSubstitutionRank = (player: DrawPlayer) => number;
 
 /** Draws balanced teams. Pure: equal options give an equal lineup. */
 export function drawLineup<Player extends DrawPlayer>({
@@ -42,13 +42,15 @@ export function drawLineup<Player extends DrawPlayer>({
   }
   const teamSize = TEAM_SIZES[format];
   const shuffle = createShuffle(seed);
-  const getBenchRank = createBenchRanking(history);
+  const getSubstitutionRank = createSubstitutionRanking(history);
 
-  const benchOrder = sortBy(shuffle(players), (player) => -getBenchRank(player));
-  const substitutes = benchOrder.slice(0, players.length % teamSize);
-  const teamPlayers = benchOrder.slice(substitutes.length);
+  const substitutionOrder = sortBy(shuffle(players), (player) => -getSubstitutionRank(player));
+  const substitutes = substitutionOrder.slice(0, players.length % teamSize);
+  const teamPlayers = substitutionOrder.slice(substitutes.length);
   const hasOddTeam = teamPlayers.length % minPlayerCount !== 0;
-  const waitingTeam = hasOddTeam ? selectWaitingTeam(teamPlayers, teamSize, getBenchRank, shuffle) : [];
+  const waitingTeam = hasOddTeam
+    ? selectWaitingTeam(teamPlayers, teamSize, getSubstitutionRank, shuffle)
+    : [];
 
   const activePlayers = shuffle(difference(teamPlayers, waitingTeam));
   const teams = shuffle(balanceTeams(activePlayers, activePlayers.length / teamSize));
@@ -73,25 +75,25 @@ export function redrawLineup<Player extends DrawPlayer>(
 }
 
 /** The highest rank sits out first: players of the last draw, then those who played the most draws. */
-function createBenchRanking(history: readonly (readonly string[])[]): GetBenchRank {
+function createSubstitutionRanking(history: readonly (readonly string[])[]): GetSubstitutionRank {
   const ranks = new Map<string, number>();
   for (const id of history.flat()) ranks.set(id, (ranks.get(id) ?? 0) + 1);
   for (const id of history.at(-1) ?? []) ranks.set(id, (ranks.get(id) ?? 0) + history.length);
   return (player) => ranks.get(player.id) ?? 0;
 }
 
-/** Selects by bench rank. Among equal ranks it prefers a team of the balanced split, so that totals stay level. */
+/** Selects by substitution rank. Among equal ranks it prefers a team of the balanced split, so that totals stay level. */
 function selectWaitingTeam<Player extends DrawPlayer>(
   players: Player[],
   teamSize: number,
-  getBenchRank: GetBenchRank,
+  getSubstitutionRank: GetSubstitutionRank,
   shuffle: Shuffle,
 ): Player[] {
   const teams = shuffle(balanceTeams(players, players.length / teamSize));
-  const preferredTeam = maxBy(teams, (team) => sumBy(team, getBenchRank)) ?? [];
+  const preferredTeam = maxBy(teams, (team) => sumBy(team, getSubstitutionRank)) ?? [];
   return sortBy(
     players,
-    (player) => -getBenchRank(player),
+    (player) => -getSubstitutionRank(player),
     (player) => !preferredTeam.includes(player),
   ).slice(0, teamSize);
 }

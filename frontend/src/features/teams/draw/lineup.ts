@@ -35,11 +35,11 @@ export function getMinPlayerCount(format: Format): number {
 /** Returns doubles, unless they cannot be filled or triples leave fewer players out. */
 export function suggestFormat(playerCount: number): Format {
   if (playerCount < getMinPlayerCount('doubles')) return 'singles';
-  const benchCounts = {
+  const inactiveCounts = {
     doubles: playerCount % getMinPlayerCount('doubles'),
     triples: playerCount % getMinPlayerCount('triples'),
   };
-  return benchCounts.triples < benchCounts.doubles ? 'triples' : 'doubles';
+  return inactiveCounts.triples < inactiveCounts.doubles ? 'triples' : 'doubles';
 }
 
 /** Lists every team, then the substitutes. */
