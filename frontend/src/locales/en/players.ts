@@ -11,7 +11,7 @@ export const players = {
   anyRole: 'Any role',
   clearFilters: 'Clear filters',
   noPlayersTitle: 'Nobody here yet',
-  noPlayersMessage: 'No player within {{radiusKm}} km has chosen to be found.',
+  noPlayersMessage: 'No player within {{radiusKm}} km has chosen to be found.',
   noMatchMessage: 'No player nearby has this level and role.',
   noFriendsTitle: 'No friends yet',
   noFriendsMessage: 'Friends see each other’s friends-only games.',

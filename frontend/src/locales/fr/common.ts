@@ -14,8 +14,8 @@ export const common: typeof english = {
   openSettings: 'Ouvrir les réglages',
   showPassword: 'Afficher le mot de passe',
   hidePassword: 'Masquer le mot de passe',
-  decrease: 'Diminuer : {{label}}',
-  increase: 'Augmenter : {{label}}',
+  decrease: 'Diminuer : {{label}}',
+  increase: 'Augmenter : {{label}}',
   view: { label: 'Affichage', list: 'Liste', map: 'Carte' },
   discard: {
     title: 'Quitter sans enregistrer ?',

@@ -13,7 +13,7 @@ export const players: typeof english = {
   anyRole: 'Tous rôles',
   clearFilters: 'Effacer les filtres',
   noPlayersTitle: 'Personne pour l’instant',
-  noPlayersMessage: 'Aucun joueur à moins de {{radiusKm}} km n’a choisi d’être visible.',
+  noPlayersMessage: 'Aucun joueur à moins de {{radiusKm}} km n’a choisi d’être visible.',
   noMatchMessage: 'Aucun joueur proche n’a ce niveau et ce rôle.',
   noFriendsTitle: 'Pas encore d’amis',
   noFriendsMessage: 'Vos amis voient vos parties entre amis, et vous les leurs.',
