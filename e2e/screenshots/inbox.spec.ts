@@ -5,7 +5,7 @@ import { expect, setPreviewSettings, test } from '../support/fixtures';
 import { publishGameWithGuests, GUESTS, startMatch, WINNING_ENDS } from '../support/matches';
 import { listNotificationKinds } from '../support/notifications';
 import { invitePlayer, publishGameOnNewField, reserveSpot } from '../support/games';
-import { makeDiscoverable } from '../support/players';
+import { enableDiscovery } from '../support/players';
 
 test('inbox, signed out', async ({ page, openApp }) => {
   await openApp({ path: '/inbox' });
@@ -33,7 +33,7 @@ test('inbox with content, then offline', async ({ page, openApp, t }) => {
     displayName: 'Marie-Bénédicte de la Tour du Pin-Chambl',
     level: 'expert',
   });
-  await makeDiscoverable(lea);
+  await enableDiscovery(lea);
   await startMatch(lea, await publishGameWithGuests(lea, GUESTS.slice(0, 3)), {
     format: 'doubles',
     ends: WINNING_ENDS,

@@ -165,7 +165,7 @@ test.describe('deletion', { tag: '@check-12' }, () => {
     return { organizer, participant, game };
   }
 
-  test('the same email starts again with an empty profile, and participants are told', async ({
+  test('the same email starts again with an empty profile, and participants are notified', async ({
     page,
     openApp,
     openDevice,
@@ -192,7 +192,7 @@ test.describe('deletion', { tag: '@check-12' }, () => {
     await expect(page.getByText(t('games.mine.emptyTitle.upcoming'))).toBeVisible();
   });
 
-  test('without the deletion, signing in again restores the profile and the game goes on', async ({
+  test('without the deletion, signing in again restores the profile and the game is not cancelled', async ({
     page,
     openApp,
     t,

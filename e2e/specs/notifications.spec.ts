@@ -6,7 +6,7 @@ import { expect, test } from '../support/fixtures';
 import { listNotificationKinds, readPushState } from '../support/notifications';
 import { pressButton } from '../support/locators';
 import { invitePlayer, publishGameOnNewField, reserveSpot } from '../support/games';
-import { makeDiscoverable } from '../support/players';
+import { enableDiscovery } from '../support/players';
 import { MINUTE_MS } from '../../frontend/src/constants/time';
 
 /** Beyond the default lead time of 60 minutes. */
@@ -82,7 +82,7 @@ test.describe('reminders', { tag: '@check-10' }, () => {
   });
 });
 
-test('a game that moves takes its reminder along', async ({ page, openApp }) => {
+test('rescheduling a game reschedules its reminder', async ({ page, openApp }) => {
   const organizer = await registerAccount();
   const player = await registerAccount();
   const game = await publishGameOnNewField(organizer, { startsInMin: 3 * 24 * 60 });
@@ -105,7 +105,7 @@ test.describe('an invitation', () => {
   async function arrangeInvitation() {
     const organizer = await registerAccount({ displayName: 'Karim' });
     const player = await registerAccount();
-    await makeDiscoverable(player);
+    await enableDiscovery(player);
     const game = await publishGameOnNewField(organizer);
     return { player, game, sendInvitation: () => invitePlayer(organizer, game, player) };
   }

@@ -84,7 +84,10 @@ test('a long press on a row drags it without selecting it', async ({ page, openA
   await expect(getButton(page, 'Start match')).toBeVisible();
 });
 
-test('a new draw replaces the playing match and brings in those who sat out', async ({ page, openApp }) => {
+test('a new draw replaces the playing match and includes the previously inactive players', async ({
+  page,
+  openApp,
+}) => {
   const organizer = await registerAccount();
   const game = await publishGameWithGuests(organizer, GUESTS.slice(0, 4));
   const firstMatch = await startMatch(organizer, game, { format: 'doubles', ends: [['A', 2]] });

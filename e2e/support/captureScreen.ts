@@ -7,7 +7,7 @@ import { expect, setPreviewSettings, test } from './fixtures';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 
-export const DEFAULT_VIEWPORT = { width: 390, height: 844 };
+const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const DEFAULT_VARIANT = { name: '390', viewport: DEFAULT_VIEWPORT, textScale: 1 };
 
 // French has the longer strings, so it gets every size.

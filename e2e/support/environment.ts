@@ -1,12 +1,12 @@
 export const PREVIEW_PORT = 8181;
-export const API_PORT = 5181;
+const API_PORT = 5181;
 
 /** With E2E_PREVIEW_URL and E2E_API_URL, Playwright uses running servers instead of starting its own. */
 export const PREVIEW_URL = process.env.E2E_PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`;
 export const API_URL = process.env.E2E_API_URL ?? `http://localhost:${API_PORT}`;
 
 /** The SMTP sink serves the emails that it has received on the port after its own. */
-export const SMTP_PORT = 5182;
+const SMTP_PORT = 5182;
 export const MAILBOX_URL = process.env.E2E_MAILBOX_URL ?? `http://localhost:${SMTP_PORT + 1}`;
 
 /** The tests' own server. Its database is dropped and created again on each run. */

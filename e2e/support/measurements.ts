@@ -53,7 +53,7 @@ export function createSampleRecord({ sample, editScene, hasPose = true }: Seeded
 }
 
 /** Stores measurements, newest first, as the app's storage stand-ins would. */
-export async function seedMeasurements(page: Page, measurements: SeededMeasurement[]) {
+async function seedMeasurements(page: Page, measurements: SeededMeasurement[]) {
   for (const [index, measurement] of measurements.entries()) {
     const record = createSampleRecord(measurement, index * 19);
     const base64 =

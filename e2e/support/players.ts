@@ -3,7 +3,7 @@ import type { Position } from '../../frontend/src/services/location/LocationServ
 import { registerAccount, type Account } from './accounts';
 
 /** A player can invite or befriend only someone whom they can see. */
-export function makeDiscoverable({ api }: Account, { lat, lng }: Position = { lat: 48.08, lng: 7.36 }) {
+export function enableDiscovery({ api }: Account, { lat, lng }: Position = { lat: 48.08, lng: 7.36 }) {
   return api.patch('/me', { body: { discoverable: true, approxLat: lat, approxLng: lng } });
 }
 
@@ -13,6 +13,6 @@ export async function registerDiscoverablePlayer(
 ) {
   const account = await registerAccount();
   await account.api.patch('/me', { body: profile });
-  await makeDiscoverable(account, position);
+  await enableDiscovery(account, position);
   return account;
 }

@@ -5,7 +5,7 @@ import { act } from '@testing-library/react-native';
 import type { ServerEvents } from '@/api/RealtimeClient';
 import type { ServerSocket } from '@/services/transport/Transport';
 
-/** Stands in for the Socket.IO client. The `simulate` methods play the server's part. */
+/** Stands in for the Socket.IO client. The `simulate` methods trigger server-side events. */
 export class FakeSocket implements ServerSocket {
   connected = false;
   active = false;

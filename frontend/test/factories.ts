@@ -82,7 +82,7 @@ export const createPermissions: Factory<'GamePermissions'> = (overrides) => ({
   ...overrides,
 });
 
-/** An open public game as a stranger sees it. It also serves as a GameSummary and a GameCore. */
+/** An open public game as a non-participant sees it. It also serves as a GameSummary and a GameCore. */
 export const createGame: Factory<'GameDetail'> = (overrides) => {
   const organizerId = randomUUID();
   return {

@@ -22,11 +22,11 @@ export async function renderMatchStack(
   { profile = createProfile() }: Pick<RenderOptions, 'profile'> = {},
 ) {
   const server = createFakeServer({ games: [game] });
-  const neverAnswer = () => new Promise<never>(() => undefined);
-  server.handle('post', '/matches', neverAnswer);
-  server.handle('post', '/matches/{matchId}/ends', neverAnswer);
-  server.handle('post', '/matches/{matchId}/abandon', neverAnswer);
-  server.handle('delete', '/matches/{matchId}/ends/{endId}', neverAnswer);
+  const createPendingResponse = () => new Promise<never>(() => undefined);
+  server.handle('post', '/matches', createPendingResponse);
+  server.handle('post', '/matches/{matchId}/ends', createPendingResponse);
+  server.handle('post', '/matches/{matchId}/abandon', createPendingResponse);
+  server.handle('delete', '/matches/{matchId}/ends/{endId}', createPendingResponse);
   const onSession = jest.fn();
 
   function GameDetailStub() {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { colors, fonts, fontSizes, radii } from '@/constants/theme';
-import { parseWallClock, toLocalDate, toLocalTime } from '@/features/schedule/wallClock';
+import { parseWallClock, getLocalDate, getLocalTime } from '@/features/schedule/wallClock';
 import type { DatePickerProps } from '@/services/datePicker/DatePicker';
 
 const INPUT_STYLE = {
@@ -28,7 +28,7 @@ export function StandInDatePicker({
   onCancel,
 }: DatePickerProps): ReactElement {
   const { t } = useTranslation();
-  const [parts, setParts] = useState({ date: toLocalDate(value), time: toLocalTime(value) });
+  const [parts, setParts] = useState({ date: getLocalDate(value), time: getLocalTime(value) });
   return (
     <Sheet isOpen title={title} onClose={onCancel}>
       <input
@@ -36,8 +36,8 @@ export function StandInDatePicker({
         aria-label={title}
         type={mode}
         value={parts[mode]}
-        min={minimumDate && toLocalDate(minimumDate)}
-        max={maximumDate && toLocalDate(maximumDate)}
+        min={minimumDate && getLocalDate(minimumDate)}
+        max={maximumDate && getLocalDate(maximumDate)}
         style={INPUT_STYLE}
         onChange={(event) => setParts({ ...parts, [mode]: event.target.value })}
       />

@@ -2,7 +2,7 @@ import type { Files } from '@/services/files/Files';
 
 import { usePreviewSettings } from '../previewSettings';
 
-/** The browser's Cache Storage plays the document directory, so files survive a reload. */
+/** The browser's Cache Storage simulates the document directory, so files survive a reload. */
 const CACHE_NAME = 'documents';
 
 const objectUrlsByPath = new Map<string, string>();

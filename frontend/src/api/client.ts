@@ -3,7 +3,7 @@ import axios, { isAxiosError, isCancel, type AxiosAdapter } from 'axios';
 import { classifyError } from './errors';
 import type { ApiInput, ApiOutput, ApiPath, HttpMethod } from './types';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 interface RequestOptions {
   signal?: AbortSignal;

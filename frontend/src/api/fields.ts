@@ -15,7 +15,7 @@ import { roundPosition } from './roundPosition';
 import type { Field, Schemas } from './types';
 import { useApi } from './useApi';
 
-export const MIN_SEARCH_LENGTH = 2;
+const MIN_SEARCH_LENGTH = 2;
 const NEARBY_RADIUS_KM = 25;
 const NEARBY_FIELD_LIMIT = 50;
 

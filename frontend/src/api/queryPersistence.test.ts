@@ -6,7 +6,7 @@ import { persistQueryCache, QUERY_CACHE_KEY, restoreQueryCache } from './queryPe
 const PERSISTED = { meta: { isPersisted: true } };
 
 /** Runs `fillCache` on a persisted client, then returns the client of the next launch. */
-async function relaunch(fillCache, nextAccountId = 'account-1') {
+async function simulateRestart(fillCache, nextAccountId = 'account-1') {
   const queryClient = createQueryClient(Infinity);
   const unsubscribe = persistQueryCache(queryClient, 'account-1');
   await fillCache(queryClient);
@@ -30,19 +30,19 @@ beforeAll(() => jest.useFakeTimers());
 beforeEach(() => AsyncStorage.clear());
 
 it('restores a persisted query, as stale', async () => {
-  const queryClient = await relaunch((client) => fetchGames(client, PERSISTED));
+  const queryClient = await simulateRestart((client) => fetchGames(client, PERSISTED));
 
   expect(queryClient.getQueryState(['games'])).toMatchObject({ data: ['game-1'], isInvalidated: true });
 });
 
 it('stores no other query', async () => {
-  const queryClient = await relaunch(fetchGames);
+  const queryClient = await simulateRestart(fetchGames);
 
   expect(queryClient.getQueryData(['games'])).toBeUndefined();
 });
 
 it('keeps the data of a query whose refetch failed, without the error', async () => {
-  const queryClient = await relaunch(async (client) => {
+  const queryClient = await simulateRestart(async (client) => {
     await fetchGames(client, PERSISTED);
     await fetchGames(client, { ...PERSISTED, queryFn: () => Promise.reject(new Error('timeout')) });
   });
@@ -55,7 +55,7 @@ it('keeps the data of a query whose refetch failed, without the error', async ()
 });
 
 it('leaves out a query that exceeds the size limit', async () => {
-  const queryClient = await relaunch(async (client) => {
+  const queryClient = await simulateRestart(async (client) => {
     await fetchGames(client, PERSISTED);
     await fetchGames(client, { ...PERSISTED, queryKey: ['large'], queryFn: () => 'x'.repeat(1_000_000) });
   });
@@ -69,7 +69,7 @@ it('leaves out a query that exceeds the size limit', async () => {
 });
 
 it.each(['account-2', null])('does not restore the cache for accountId=%s', async (accountId) => {
-  const queryClient = await relaunch((client) => fetchGames(client, PERSISTED), accountId);
+  const queryClient = await simulateRestart((client) => fetchGames(client, PERSISTED), accountId);
 
   expect(queryClient.getQueryData(['games'])).toBeUndefined();
 });

@@ -33,7 +33,7 @@ function UnreachableBanner({ message }: { message: string }): ReactElement {
       });
       return health;
     },
-    // The request that just failed stands for the first probe.
+    // The request that just failed counts as the first probe.
     initialData: { isRedisReachable: false },
     refetchOnMount: false,
     refetchInterval: PROBE_INTERVAL_MS,

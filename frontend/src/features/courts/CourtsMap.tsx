@@ -59,7 +59,7 @@ export function CourtsMap({
         onSelectPin={onSelect}
         onSelectMarker={onSelect}
         onClearSelection={() => onSelect(null)}
-        bottomInset={selectedField ? cardHeightPt : 0}
+        bottomInsetPt={selectedField ? cardHeightPt : 0}
       />
       {selectedField && (
         <View

@@ -10,8 +10,7 @@ import { QueryErrorState } from '@/components/QueryErrorState';
 import { colors, GUTTER_PT } from '@/constants/theme';
 
 const INITIAL_ROW_COUNT = 6;
-/** In screen heights. */
-const RENDER_WINDOW_SIZE = 7;
+const RENDER_WINDOW_SCREEN_COUNT = 7;
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<unknown>;
@@ -69,7 +68,7 @@ export function PagedList<Item extends { id: string }>({
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View className="pb-3">{renderItem(item)}</View>}
       initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={RENDER_WINDOW_SIZE}
+      windowSize={RENDER_WINDOW_SCREEN_COUNT}
       // After a failure, only the footer's button retries.
       onEndReached={query.isError ? undefined : loadNextPage}
       ListEmptyComponent={renderEmptyList()}

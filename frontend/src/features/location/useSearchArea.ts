@@ -21,7 +21,7 @@ export interface SearchArea {
   center: Position | null;
   /** The origin of displayed distances: `town`, or else the user's live position. */
   origin: Position | null;
-  /** The town that stands in for the user's position, if any. */
+  /** The town that replaces the user's position, if any. */
   town: SearchTown | null;
   /** The user's live position, even when a town is selected. */
   position: Position | null;

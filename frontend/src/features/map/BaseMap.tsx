@@ -18,7 +18,7 @@ interface BaseMapProps {
   bounds: Bounds;
   zoom: number;
   viewport: Size;
-  bottomInset: number;
+  bottomInsetPt: number;
   center: Position;
   radiusKm: number | undefined;
   userPoint: Point | null | undefined;
@@ -32,7 +32,7 @@ export function BaseMap({
   bounds,
   zoom,
   viewport: { width, height },
-  bottomInset,
+  bottomInsetPt,
   center: { lat, lng },
   radiusKm,
   userPoint,
@@ -59,7 +59,7 @@ export function BaseMap({
 
   const labelArea = useMemo(
     () => ({
-      visibleBounds: { left: 0, top: 0, right: width, bottom: height - bottomInset - CREDIT_HEIGHT_PT },
+      visibleBounds: { left: 0, top: 0, right: width, bottom: height - bottomInsetPt - CREDIT_HEIGHT_PT },
       coveredBounds: {
         left: width - CONTROLS_SIZE.width,
         top: 0,
@@ -67,7 +67,7 @@ export function BaseMap({
         bottom: CONTROLS_SIZE.height,
       },
     }),
-    [width, height, bottomInset],
+    [width, height, bottomInsetPt],
   );
 
   return (

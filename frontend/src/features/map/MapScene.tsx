@@ -37,7 +37,7 @@ export function MapScene({
   selectedMarkerId,
   onSelectMarker,
   onClearSelection,
-  bottomInset = 0,
+  bottomInsetPt = 0,
   viewport,
 }: MapViewProps & { viewport: Size }): ReactElement {
   const { t } = useTranslation();
@@ -48,7 +48,7 @@ export function MapScene({
     radiusKm,
     selection,
     viewport,
-    bottomInset,
+    bottomInsetPt,
   });
   const { zoom } = layoutCamera;
   const cameraContext = useMemo(() => ({ camera, viewport }), [camera, viewport]);
@@ -56,11 +56,11 @@ export function MapScene({
   const { tiles, error, retryLoad } = useTiles(bounds, zoom);
 
   function zoomToPoints(points: Point[]): void {
-    moveCamera(fitCameraToPoints(points, camera.get().zoom + 1, viewport, bottomInset));
+    moveCamera(fitCameraToPoints(points, camera.get().zoom + 1, viewport, bottomInsetPt));
   }
 
   function zoomByButton(zoomDelta: number): void {
-    const focus = { x: viewport.width / 2, y: (viewport.height - bottomInset) / 2 };
+    const focus = { x: viewport.width / 2, y: (viewport.height - bottomInsetPt) / 2 };
     moveCamera(zoomCamera(camera.get(), zoomDelta, focus, viewport));
   }
 
@@ -104,7 +104,7 @@ export function MapScene({
                 bounds={bounds}
                 zoom={zoom}
                 viewport={viewport}
-                bottomInset={bottomInset}
+                bottomInsetPt={bottomInsetPt}
                 center={center}
                 radiusKm={radiusKm}
                 userPoint={userPoint}
@@ -142,7 +142,7 @@ export function MapScene({
             ))}
         </View>
       </GestureDetector>
-      <MapCredit bottomInset={bottomInset} />
+      <MapCredit bottomInsetPt={bottomInsetPt} />
       <MapControls zoom={zoom} onZoom={zoomByButton} onRecenter={recenterCamera} />
       <View pointerEvents="box-none" className="absolute left-3 right-16 top-2 gap-2">
         {pinLayer.chooserItems.length > 1 && (

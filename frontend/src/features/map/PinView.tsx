@@ -6,7 +6,7 @@ import { Text } from '@/components/Text';
 import { colors, fonts, illustrationColors } from '@/constants/theme';
 
 import type { Cluster } from './clustering';
-import { computePinWidth, PIN_FONT_SIZE, PIN_HEIGHT_PT } from './footprints';
+import { computePinWidth, PIN_FONT_SIZE_PT, PIN_HEIGHT_PT } from './footprints';
 import { MapAnchor } from './MapAnchor';
 import type { MapPin } from './types';
 import { useClusterLabel } from './useClusterLabel';
@@ -17,7 +17,7 @@ const VARIANTS = {
   dimmed: { fill: colors.surfaceMuted, stroke: colors.borderStrong, textColor: 'textMuted' },
 } as const;
 
-const TEXT_STYLE = { fontFamily: fonts.strong, fontSize: PIN_FONT_SIZE, lineHeight: 20 };
+const TEXT_STYLE = { fontFamily: fonts.strong, fontSize: PIN_FONT_SIZE_PT, lineHeight: 20 };
 
 /** A speech bubble whose tail ends at the bottom centre of the pin. */
 function buildBubblePath(width: number): string {

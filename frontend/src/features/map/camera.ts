@@ -23,7 +23,7 @@ function clampValue(value: number, min: number, max: number): number {
   return Math.max(min, Math.min(max, value));
 }
 
-export function clampCamera({ x, y, zoom }: Camera): Camera {
+function clampCamera({ x, y, zoom }: Camera): Camera {
   'worklet';
   return {
     x: clampValue(x, 0, 1),
@@ -88,9 +88,9 @@ export function computeRenderBounds(camera: Camera, viewport: Size): Bounds {
   };
 }
 
-/** Centres `point` in the part of the viewport above `bottomInset`. */
-export function centerCamera(point: Point, zoom: number, bottomInset: number): Camera {
-  return panCamera(clampCamera({ x: point.x, y: point.y, zoom }), 0, -bottomInset / 2);
+/** Centres `point` in the part of the viewport above `bottomInsetPt`. */
+function centerCamera(point: Point, zoom: number, bottomInsetPt: number): Camera {
+  return panCamera(clampCamera({ x: point.x, y: point.y, zoom }), 0, -bottomInsetPt / 2);
 }
 
 function computeFitZoom(worldLength: number, screenLengthPt: number): number {
@@ -101,15 +101,15 @@ export function fitCameraToRadius(
   center: Position,
   radiusKm: number,
   viewport: Size,
-  bottomInset: number,
+  bottomInsetPt: number,
 ): Camera {
   // On a short viewport, a cropped circle reads better than a tiny one.
-  const diameterPt = clampValue(viewport.height - bottomInset, viewport.width * 0.75, viewport.width);
+  const diameterPt = clampValue(viewport.height - bottomInsetPt, viewport.width * 0.75, viewport.width);
   const zoom = computeFitZoom(
     convertKmToWorldUnits(2 * radiusKm, center.lat),
     diameterPt - 2 * RADIUS_PADDING_PT,
   );
-  return centerCamera(projectCoordinates(center), zoom, bottomInset);
+  return centerCamera(projectCoordinates(center), zoom, bottomInsetPt);
 }
 
 /** Frames `points`, but zooms to `minZoom` at least. */
@@ -117,7 +117,7 @@ export function fitCameraToPoints(
   points: readonly Point[],
   minZoom: number,
   viewport: Size,
-  bottomInset: number,
+  bottomInsetPt: number,
 ): Camera {
   const xValues = points.map((point) => point.x);
   const yValues = points.map((point) => point.y);
@@ -125,10 +125,10 @@ export function fitCameraToPoints(
   const [top, bottom] = [Math.min(...yValues), Math.max(...yValues)];
   const zoom = Math.min(
     computeFitZoom(right - left, viewport.width - 2 * POINTS_PADDING_PT),
-    computeFitZoom(bottom - top, viewport.height - bottomInset - 2 * POINTS_PADDING_PT),
+    computeFitZoom(bottom - top, viewport.height - bottomInsetPt - 2 * POINTS_PADDING_PT),
   );
   const center = { x: (left + right) / 2, y: (top + bottom) / 2 };
-  return centerCamera(center, Math.max(zoom, minZoom), bottomInset);
+  return centerCamera(center, Math.max(zoom, minZoom), bottomInsetPt);
 }
 
 /** Pans by the shortest offset that brings `point` inside the screen rectangle `area`. */

@@ -4,7 +4,7 @@ import type { Point } from '@/utils/geometry';
 
 /** Height of a pin's touch target, whose bottom edge is the pin's position. */
 export const PIN_HEIGHT_PT = 46;
-export const PIN_FONT_SIZE = 15;
+export const PIN_FONT_SIZE_PT = 15;
 export const MARKER_TARGET_SIZE_PT = 44;
 /** The invisible margin of a marker's touch target. */
 export const MARKER_PADDING_PT = 10;
@@ -29,7 +29,7 @@ export function estimateTextWidth(text: string, fontSize: number): number {
 }
 
 export function computePinWidth(label: string): number {
-  return Math.min(PIN_CHROME_WIDTH_PT + estimateTextWidth(label, PIN_FONT_SIZE), MAX_PIN_WIDTH_PT);
+  return Math.min(PIN_CHROME_WIDTH_PT + estimateTextWidth(label, PIN_FONT_SIZE_PT), MAX_PIN_WIDTH_PT);
 }
 
 export function computePinFootprint(anchor: Point, pin: MapPin): Bounds {

@@ -52,7 +52,7 @@ function computeOutcode({ x, y }: Point, bounds: Bounds): number {
   );
 }
 
-/** Drops the inner vertices that are too close to the previous one, or that stay out of sight. */
+/** Drops the inner vertices that are too close to the previous one, or that stay outside the window. */
 function cullVertices(vertices: readonly Point[], tileWindow: TileWindow): Point[] {
   const minLength = MIN_SEGMENT_LENGTH_PT / tileWindow.pointsPerTileUnit;
   const bounds = tileWindow.cullingBounds;

@@ -28,7 +28,7 @@ export interface MapViewProps {
   /** Called on a tap that hits neither a pin nor a marker. */
   onClearSelection?: () => void;
   /** Height in points of whatever the screen draws over the bottom of the map. */
-  bottomInset?: number;
+  bottomInsetPt?: number;
 }
 
 export interface Bounds {

@@ -18,7 +18,7 @@ interface FramingOptions {
   radiusKm: number | undefined;
   selection: Position | undefined;
   viewport: Size;
-  bottomInset: number;
+  bottomInsetPt: number;
 }
 
 /** A camera that frames the search area, follows its changes, and keeps the selection visible. */
@@ -27,9 +27,9 @@ export function useCameraFraming({
   radiusKm = DEFAULT_RADIUS_KM,
   selection,
   viewport,
-  bottomInset,
+  bottomInsetPt,
 }: FramingOptions): CameraControls & { recenterCamera: () => void } {
-  const homeCamera = fitCameraToRadius(center, radiusKm, viewport, bottomInset);
+  const homeCamera = fitCameraToRadius(center, radiusKm, viewport, bottomInsetPt);
   const controls = useCamera(homeCamera);
   const framedArea = useRef({ center, radiusKm });
 
@@ -49,7 +49,7 @@ export function useCameraFraming({
       left: horizontal,
       top,
       right: viewport.width - horizontal,
-      bottom: viewport.height - bottomInset - bottom,
+      bottom: viewport.height - bottomInsetPt - bottom,
     };
     const current = controls.camera.get();
     const target = revealPoint(current, projectCoordinates(selection), area, viewport);
@@ -57,7 +57,7 @@ export function useCameraFraming({
   });
 
   // When both change in one render, the later effect wins: the new area is framed.
-  useEffect(() => revealSelection(), [selection?.lat, selection?.lng, bottomInset]);
+  useEffect(() => revealSelection(), [selection?.lat, selection?.lng, bottomInsetPt]);
   useEffect(() => frameArea(), [center.lat, center.lng, radiusKm]);
 
   return { ...controls, recenterCamera: () => controls.moveCamera(homeCamera) };

@@ -39,7 +39,7 @@ export function useMatchActions(match: Match, matches: Match[]): MatchActions {
   }, [matches]);
 
   /** Returns false until the previous operation has rendered, so that a double tap counts once. */
-  function enqueue(operation: Operation): boolean {
+  function enqueueOperation(operation: Operation): boolean {
     if (!queue || isMatchStaleRef.current) return false;
     isMatchStaleRef.current = true;
     queue.enqueue([operation]);
@@ -54,27 +54,27 @@ export function useMatchActions(match: Match, matches: Match[]): MatchActions {
     openMatch,
     openNewDraw: () => navigation.dispatch(StackActions.replace('Teams', { gameId: match.gameId })),
     addEnd(end) {
-      if (enqueue(createEndOperation(match, end))) void impactAsync(ImpactFeedbackStyle.Medium);
+      if (enqueueOperation(createEndOperation(match, end))) void impactAsync(ImpactFeedbackStyle.Medium);
     },
     undoLastEnd() {
       const end = match.ends.at(-1);
-      if (!end || !enqueue({ type: 'undoEnd', ...getMatchTarget(match), endId: end.id })) return;
+      if (!end || !enqueueOperation({ type: 'undoEnd', ...getMatchTarget(match), endId: end.id })) return;
       const { number, points, teamId } = end;
       showToast({ message: t('matches.ends.undone', { number, points, side: getSide(match, teamId) }) });
     },
     setTargetScore(targetScore) {
       if (targetScore !== match.targetScore)
-        enqueue({ type: 'setTargetScore', ...getMatchTarget(match), targetScore });
+        enqueueOperation({ type: 'setTargetScore', ...getMatchTarget(match), targetScore });
     },
     abandon() {
-      if (!enqueue({ type: 'abandonMatch', ...getMatchTarget(match) })) return;
+      if (!enqueueOperation({ type: 'abandonMatch', ...getMatchTarget(match) })) return;
       const previousMatch = listSeries(matches, match.seriesId).at(-2);
       if (previousMatch) openMatch(previousMatch.id);
       else navigation.goBack();
     },
     replay(kind) {
       const operation = createReplayOperation(match, kind);
-      if (enqueue(operation)) openMatch(operation.matchId);
+      if (enqueueOperation(operation)) openMatch(operation.matchId);
     },
   };
 }

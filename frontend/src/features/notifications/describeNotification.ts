@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Schemas } from '@/api/types';
 import { createStartDescriber } from '@/features/schedule/describeStart';
 import { formatLocalDate } from '@/features/schedule/formatWallClock';
-import { toLocalDate } from '@/features/schedule/wallClock';
+import { getLocalDate } from '@/features/schedule/wallClock';
 import { MINUTE_MS } from '@/constants/time';
 
 const MINUTES_PER_HOUR = 60;
@@ -59,5 +59,5 @@ export function describeAge(createdAt: string, { t, locale, nowMs }: TextContext
   if (minuteCount < 1) return t('notifications.now');
   if (hourCount < 1) return t('notifications.minutes', { count: minuteCount });
   if (hourCount < HOURS_PER_DAY) return t('notifications.hours', { count: hourCount });
-  return formatLocalDate(toLocalDate(new Date(createdAt)), 'dayAndMonth', locale);
+  return formatLocalDate(getLocalDate(new Date(createdAt)), 'dayAndMonth', locale);
 }

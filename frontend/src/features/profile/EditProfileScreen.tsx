@@ -70,7 +70,7 @@ function ProfileForm({
     updateProfile(values).then(() => showToast({ message: t('profile.saved') }), showServerError),
   );
 
-  // The screen closes from an effect, after the render that lifts DiscardGuard.
+  // The screen closes from an effect, after the render that disables DiscardGuard.
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);

@@ -36,8 +36,8 @@ interface DayLabels {
 }
 
 function describeDay(localDate: string, today: string, { locale, t }: LabelContext): DayLabels {
-  const format = (name: DateFormat): string => formatLocalDate(localDate, name, locale);
-  const absolute = format('longDate');
+  const formatDate = (name: DateFormat): string => formatLocalDate(localDate, name, locale);
+  const absolute = formatDate('longDate');
   if (localDate === today) {
     const short = t('games.shortToday');
     return { isToday: true, short, full: t('games.today'), absolute, pin: short };
@@ -45,12 +45,14 @@ function describeDay(localDate: string, today: string, { locale, t }: LabelConte
 
   const isThisYear = localDate.slice(0, 4) === today.slice(0, 4);
   const full =
-    localDate === addDays(today, 1) ? t('games.tomorrow') : format(isThisYear ? 'shortDate' : 'dateWithYear');
+    localDate === addDays(today, 1)
+      ? t('games.tomorrow')
+      : formatDate(isThisYear ? 'shortDate' : 'dateWithYear');
   const isWithinWeek = localDate > today && localDate < addDays(today, DAYS_PER_WEEK);
-  const pin = format(isWithinWeek ? 'weekday' : 'dayAndMonth');
+  const pin = formatDate(isWithinWeek ? 'weekday' : 'dayAndMonth');
   return {
     isToday: false,
-    short: isWithinWeek ? `${pin} ${format('dayOfMonth')}` : pin,
+    short: isWithinWeek ? `${pin} ${formatDate('dayOfMonth')}` : pin,
     full,
     absolute,
     pin,

@@ -18,18 +18,18 @@ export function parseWallClock(localDate: string, localTime = '12:00'): Date {
   return new Date(`${localDate}T${localTime}:00`);
 }
 
-export function toLocalDate(date: Date): string {
+export function getLocalDate(date: Date): string {
   return `${date.getFullYear()}-${padNumber(date.getMonth() + 1)}-${padNumber(date.getDate())}`;
 }
 
-export function toLocalTime(date: Date): string {
+export function getLocalTime(date: Date): string {
   return `${padNumber(date.getHours())}:${padNumber(date.getMinutes())}`;
 }
 
 export function addDays(localDate: string, dayCount: number): string {
   const date = parseWallClock(localDate);
   date.setDate(date.getDate() + dayCount);
-  return toLocalDate(date);
+  return getLocalDate(date);
 }
 
 // Constructing an Intl formatter is slow on Hermes.

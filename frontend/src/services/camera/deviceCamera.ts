@@ -4,15 +4,15 @@ import { openSettings } from 'expo-linking';
 import type { Camera, CameraPermission } from './Camera';
 import { DeviceViewfinder } from './DeviceViewfinder';
 
-function toCameraPermission({ status, canAskAgain }: PermissionResponse): CameraPermission {
+function convertPermission({ status, canAskAgain }: PermissionResponse): CameraPermission {
   if (status === PermissionStatus.GRANTED) return 'granted';
   if (status === PermissionStatus.UNDETERMINED) return 'undetermined';
   return canAskAgain ? 'denied' : 'blocked';
 }
 
 export const deviceCamera: Camera = {
-  getPermission: async () => toCameraPermission(await NativeCamera.getCameraPermissionsAsync()),
-  requestPermission: async () => toCameraPermission(await NativeCamera.requestCameraPermissionsAsync()),
+  getPermission: async () => convertPermission(await NativeCamera.getCameraPermissionsAsync()),
+  requestPermission: async () => convertPermission(await NativeCamera.requestCameraPermissionsAsync()),
   openSettings,
   Viewfinder: DeviceViewfinder,
 };

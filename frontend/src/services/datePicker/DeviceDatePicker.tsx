@@ -10,7 +10,7 @@ import { colors } from '@/constants/theme';
 
 import type { DatePickerProps } from './DatePicker';
 
-const MINUTE_INTERVAL = 5;
+const TIME_STEP_MIN = 5;
 
 function AndroidDatePicker({
   mode,
@@ -58,7 +58,7 @@ function IosDatePicker({
         value={selection}
         minimumDate={minimumDate}
         maximumDate={maximumDate}
-        minuteInterval={MINUTE_INTERVAL}
+        minuteInterval={TIME_STEP_MIN}
         locale={i18n.language}
         themeVariant="light"
         accentColor={colors.warning}

@@ -6,19 +6,22 @@ import type { LocationPermission, LocationService, Position } from './LocationSe
 const WATCH_DISTANCE_INTERVAL_METERS = 50;
 const MAX_CACHED_POSITION_AGE_MS = 15 * 60_000;
 
-function toPermission({ status, canAskAgain }: ExpoLocation.LocationPermissionResponse): LocationPermission {
+function convertPermission({
+  status,
+  canAskAgain,
+}: ExpoLocation.LocationPermissionResponse): LocationPermission {
   if (status === 'granted') return 'granted';
   if (status === 'undetermined') return 'undetermined';
   return canAskAgain ? 'denied' : 'blocked';
 }
 
-function toPosition({ coords }: ExpoLocation.LocationObject): Position {
+function convertPosition({ coords }: ExpoLocation.LocationObject): Position {
   return { lat: coords.latitude, lng: coords.longitude };
 }
 
 export const deviceLocation: LocationService = {
-  getPermission: async () => toPermission(await ExpoLocation.getForegroundPermissionsAsync()),
-  requestPermission: async () => toPermission(await ExpoLocation.requestForegroundPermissionsAsync()),
+  getPermission: async () => convertPermission(await ExpoLocation.getForegroundPermissionsAsync()),
+  requestPermission: async () => convertPermission(await ExpoLocation.requestForegroundPermissionsAsync()),
   openSettings: () => Linking.openSettings(),
 
   watchPosition(onPosition, onError) {
@@ -32,14 +35,14 @@ export const deviceLocation: LocationService = {
         maxAge: MAX_CACHED_POSITION_AGE_MS,
       });
       if (!isActive) return;
-      if (cachedLocation) onPosition(toPosition(cachedLocation));
+      if (cachedLocation) onPosition(convertPosition(cachedLocation));
       subscription = await ExpoLocation.watchPositionAsync(
         {
           accuracy: ExpoLocation.Accuracy.Balanced,
           distanceInterval: WATCH_DISTANCE_INTERVAL_METERS,
           mayShowUserSettingsDialog: false,
         },
-        (location) => onPosition(toPosition(location)),
+        (location) => onPosition(convertPosition(location)),
         onError,
       );
       if (!isActive) subscription.remove();
@@ -56,6 +59,6 @@ export const deviceLocation: LocationService = {
 
   async getPrecisePosition() {
     const location = await ExpoLocation.getCurrentPositionAsync({ accuracy: ExpoLocation.Accuracy.High });
-    return { ...toPosition(location), accuracyMeters: location.coords.accuracy };
+    return { ...convertPosition(location), accuracyMeters: location.coords.accuracy };
   },
 };

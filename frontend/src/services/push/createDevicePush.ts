@@ -23,7 +23,7 @@ const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
 
 // Android 13 reports `denied` before the first prompt, so only `canAskAgain` identifies a final refusal.
 // Earlier versions have no prompt, and report canAskAgain=false while notifications are turned off.
-function toPermission({
+function convertPermission({
   status,
   granted,
   canAskAgain,
@@ -32,7 +32,7 @@ function toPermission({
   return canAskAgain && !granted ? 'requestable' : 'blocked';
 }
 
-function toEvent(type: PushEvent['type'], { request }: Notifications.Notification): PushEvent {
+function createEvent(type: PushEvent['type'], { request }: Notifications.Notification): PushEvent {
   return { type, ...alertDataSchema.parse(request.content.data) };
 }
 
@@ -69,12 +69,12 @@ export function createDevicePush(): PushService {
   }
 
   return {
-    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+    getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
 
     async requestPermission() {
       // Android 13 shows its prompt only after `register` has created a channel.
       await lastTask;
-      return toPermission(await Notifications.requestPermissionsAsync());
+      return convertPermission(await Notifications.requestPermissionsAsync());
     },
 
     openSettings: () => Linking.openSettings(),
@@ -116,11 +116,11 @@ export function createDevicePush(): PushService {
       function handleResponse({ notification }: Notifications.NotificationResponse): void {
         // The native module keeps the last tap, which a later subscriber would take for a new one.
         Notifications.clearLastNotificationResponse();
-        handler(toEvent('opened', notification));
+        handler(createEvent('opened', notification));
       }
       const subscriptions = [
         Notifications.addNotificationReceivedListener((notification) =>
-          handler(toEvent('delivered', notification)),
+          handler(createEvent('delivered', notification)),
         ),
         Notifications.addNotificationResponseReceivedListener(handleResponse),
       ];

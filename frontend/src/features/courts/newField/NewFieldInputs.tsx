@@ -103,7 +103,7 @@ export function NewFieldInputs({ form, origin, submitLabel }: NewFieldInputsProp
       <Button
         label={submitLabel}
         isLoading={form.isSubmitting}
-        onPress={() => form.submit(areMatchesCurrent ? selectedTownId : undefined)}
+        onPress={() => form.submitField(areMatchesCurrent ? selectedTownId : undefined)}
       />
     </>
   );

@@ -25,7 +25,7 @@ export interface NewFieldForm {
   isSubmitting: boolean;
   updateDraft: (changes: Partial<FieldDraft>) => void;
   /** `suggestedTownId` applies when the user picked neither a town nor a position. */
-  submit: (suggestedTownId: number | undefined) => void;
+  submitField: (suggestedTownId: number | undefined) => void;
   selectExistingField: (field: Field) => void;
 }
 
@@ -65,7 +65,7 @@ export function useNewFieldForm(onComplete: (field: Field) => void): NewFieldFor
     }
   }
 
-  function submit(suggestedTownId: number | undefined): void {
+  function submitField(suggestedTownId: number | undefined): void {
     const name = draft.name.trim() ? undefined : t('courts.form.nameRequired');
     const address = draft.address.trim() || draft.position ? undefined : t('courts.form.addressRequired');
     setErrors({ name, address });
@@ -77,7 +77,7 @@ export function useNewFieldForm(onComplete: (field: Field) => void): NewFieldFor
     errors,
     isSubmitting: creation.isPending,
     updateDraft,
-    submit,
+    submitField,
     selectExistingField: completeForm,
   };
 }

@@ -106,7 +106,7 @@ export function GameMap({
         selectedPinId={selectedGameId}
         onSelectPin={onSelectGame}
         onClearSelection={() => onSelectGame(null)}
-        bottomInset={overlay ? overlayHeightPt : 0}
+        bottomInsetPt={overlay ? overlayHeightPt : 0}
       />
       {overlay && (
         <View

@@ -12,7 +12,7 @@ import { useToast } from '@/context/ToastContext';
 
 import { GameFallback } from '../detail/GameFallback';
 import { getReservedCount } from '../gameStatus';
-import { createEditDraft, toGameSettings } from './gameDraft';
+import { createEditDraft, buildGameSettings } from './gameDraft';
 import { GameForm } from './GameForm';
 import { GameFormFooter } from './GameFormFooter';
 import { useFormSourceGame } from './useFormSourceGame';
@@ -46,7 +46,7 @@ function EditGameForm({ game }: { game: Schemas['GameDetail'] }): ReactElement {
     const draft = form.validateDraft({ isPastStartAllowed: isStartUnchanged });
     if (!draft) return;
     requireSignIn(() =>
-      updateGame({ gameId: game.id, body: toGameSettings(draft) }, { onError: form.showFailure }),
+      updateGame({ gameId: game.id, body: buildGameSettings(draft) }, { onError: form.showFailure }),
     );
   }
 

@@ -9,7 +9,7 @@ import { useGame } from '@/api/games';
 import { useSession } from '@/context/SessionContext';
 import { useToast } from '@/context/ToastContext';
 
-import { toGameSettings } from './gameDraft';
+import { buildGameSettings } from './gameDraft';
 import { GameFormFooter } from './GameFormFooter';
 import type { GameFormState } from './useGameForm';
 
@@ -39,7 +39,7 @@ export function PublishFooter({ form, onPublished }: PublishFooterProps): ReactE
   function publishGame(): void {
     const draft = form.validateDraft();
     if (!draft) return;
-    const body = { id: gameId, ...toGameSettings(draft), guests: draft.guests };
+    const body = { id: gameId, ...buildGameSettings(draft), guests: draft.guests };
     requireSignIn(() => creation.mutate(body, { onSuccess: handleSuccess, onError: form.showFailure }));
   }
 

@@ -11,8 +11,8 @@ import {
   addDays,
   getWallClock,
   parseWallClock,
-  toLocalDate,
-  toLocalTime,
+  getLocalDate,
+  getLocalTime,
   type WallClock,
 } from '@/features/schedule/wallClock';
 import { DayPicker } from './DayPicker';
@@ -66,7 +66,7 @@ export function StartInput({
           value={parseWallClock(localDate < today ? today : localDate)}
           minimumDate={parseWallClock(today, '00:00')}
           maximumDate={parseWallClock(addDays(today, MAX_DAYS_AHEAD), '23:59')}
-          onConfirm={(date) => confirmStart({ localDate: toLocalDate(date), localTime })}
+          onConfirm={(date) => confirmStart({ localDate: getLocalDate(date), localTime })}
           onCancel={() => setPickerMode(null)}
         />
       )}
@@ -75,7 +75,7 @@ export function StartInput({
           mode="time"
           title={t('organize.time')}
           value={parseWallClock(localDate, localTime)}
-          onConfirm={(date) => confirmStart({ localDate, localTime: toLocalTime(date) })}
+          onConfirm={(date) => confirmStart({ localDate, localTime: getLocalTime(date) })}
           onCancel={() => setPickerMode(null)}
         />
       )}

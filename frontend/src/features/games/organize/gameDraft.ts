@@ -78,7 +78,7 @@ export function getSuggestedFormat(playerCount: number): 'singles' | 'doubles' |
   return playerCount % 2 === 0 ? 'singles' : 'uneven';
 }
 
-export function toGameSettings(
+export function buildGameSettings(
   draft: CompleteGameDraft,
 ): Omit<Schemas['CreateGameRequest'], 'id' | 'guests'> {
   const { localDate, localTime, field, level, maxPlayers, visibility } = draft;

@@ -9,7 +9,7 @@ import { getWinnerSide, type Side } from './scoring';
 
 // In this module, `matches` are those of one game, oldest first, without abandoned matches.
 
-export function listParticipantIds(match: Match): string[] {
+function listParticipantIds(match: Match): string[] {
   return match.teams.flatMap((team) => team.participantIds);
 }
 

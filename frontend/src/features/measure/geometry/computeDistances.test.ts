@@ -7,15 +7,15 @@ const PHOTO_SIZE = { width: 3000, height: 4000 };
 const NO_POSE = { gravity: null, focalLength35mm: null };
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 300 };
 
-const dot = (a, b) => a.reduce((sum, value, axis) => sum + value * b[axis], 0);
+const computeDotProduct = (a, b) => a.reduce((sum, value, axis) => sum + value * b[axis], 0);
 
 /** Photographs a jack at the origin and boules at [x, y] mm, from above the jack. */
 function photographScene({ positionsMm, tiltDegrees = 0, roll = 0, heightMm = 1200, focalLength35mm = 26 }) {
   const tilt = (tiltDegrees * Math.PI) / 180;
   const focalLengthPx = (focalLength35mm / 43.27) * 5000;
-  const toCameraFrame = ([x, y, z]) => {
-    const right = dot([Math.cos(tilt), 0, -Math.sin(tilt)], [x, y, z]);
-    const forward = dot([Math.sin(tilt), 0, Math.cos(tilt)], [x, y, z]);
+  const convertToCameraFrame = ([x, y, z]) => {
+    const right = computeDotProduct([Math.cos(tilt), 0, -Math.sin(tilt)], [x, y, z]);
+    const forward = computeDotProduct([Math.sin(tilt), 0, Math.cos(tilt)], [x, y, z]);
     return [
       right * Math.cos(roll) - y * Math.sin(roll),
       right * Math.sin(roll) + y * Math.cos(roll),
@@ -23,7 +23,7 @@ function photographScene({ positionsMm, tiltDegrees = 0, roll = 0, heightMm = 12
     ];
   };
   const projectSphere = ([groundX, groundY], radiusMm) => {
-    const [x, y, z] = toCameraFrame([groundX, groundY, heightMm - radiusMm]);
+    const [x, y, z] = convertToCameraFrame([groundX, groundY, heightMm - radiusMm]);
     const rangeMm = Math.hypot(x, y, z);
     const r = (focalLengthPx * radiusMm) / rangeMm / (z / rangeMm) ** 1.5;
     return { x: 1500 + (focalLengthPx * x) / z, y: 2000 + (focalLengthPx * y) / z, r };
@@ -32,7 +32,7 @@ function photographScene({ positionsMm, tiltDegrees = 0, roll = 0, heightMm = 12
     jack: projectSphere([0, 0], 15),
     boules: positionsMm.map((position) => projectSphere(position, 36.5)),
     photoSize: PHOTO_SIZE,
-    pose: { gravity: toCameraFrame([0, 0, 1]), focalLength35mm },
+    pose: { gravity: convertToCameraFrame([0, 0, 1]), focalLength35mm },
   };
 }
 

@@ -11,11 +11,11 @@ function parseBoules(text) {
   }));
 }
 
-const computeVerdictOf = (text, options = {}) =>
+const computeTestVerdict = (text, options = {}) =>
   computeVerdict({ boules: parseBoules(text), isApproximate: false, ...options });
 
 it('ranks the boules and states the margin', () => {
-  expect(computeVerdictOf('300 100 140')).toMatchObject({
+  expect(computeTestVerdict('300 100 140')).toMatchObject({
     ranking: [1, 2, 0],
     scoringIndex: 1,
     marginMm: 40,
@@ -23,11 +23,15 @@ it('ranks the boules and states the margin', () => {
 });
 
 it('has no scorer without boules', () => {
-  expect(computeVerdictOf('')).toMatchObject({ ranking: [], scoringIndex: null, tie: false, points: null });
+  expect(computeTestVerdict('')).toMatchObject({ ranking: [], scoringIndex: null, tie: false, points: null });
 });
 
 it('has no margin with a single boule', () => {
-  expect(computeVerdictOf('100')).toMatchObject({ scoringIndex: 0, marginMm: null, isTapeSuggested: false });
+  expect(computeTestVerdict('100')).toMatchObject({
+    scoringIndex: 0,
+    marginMm: null,
+    isTapeSuggested: false,
+  });
 });
 
 it.each([
@@ -35,7 +39,7 @@ it.each([
   { boules: '100 105', expected: false },
   { boules: '0 0', expected: true },
 ])('gives tie=$expected for $boules', ({ boules, expected }) => {
-  expect(computeVerdictOf(boules).tie).toBe(expected);
+  expect(computeTestVerdict(boules).tie).toBe(expected);
 });
 
 it.each([
@@ -47,37 +51,40 @@ it.each([
 ])(
   'gives isTapeSuggested=$expected for $boules, isApproximate=$isApproximate',
   ({ boules, isApproximate, expected }) => {
-    expect(computeVerdictOf(boules, { isApproximate }).isTapeSuggested).toBe(expected);
+    expect(computeTestVerdict(boules, { isApproximate }).isTapeSuggested).toBe(expected);
   },
 );
 
 describe('points', () => {
   it("counts each boule closer than the opponents' best", () => {
-    const { points } = computeVerdictOf('B100 B150 A200 B250');
+    const { points } = computeTestVerdict('B100 B150 A200 B250');
 
     expect(points).toEqual({ team: 'B', count: 2, doubtfulIndices: [], isAtLeast: false });
   });
 
   it('still scores a tie between team-mates', () => {
-    expect(computeVerdictOf('A100 A102 B200')).toMatchObject({ tie: true, points: { team: 'A', count: 2 } });
+    expect(computeTestVerdict('A100 A102 B200')).toMatchObject({
+      tie: true,
+      points: { team: 'A', count: 2 },
+    });
   });
 
   it("marks a later point within 5 mm of the opponents' best as doubtful", () => {
-    expect(computeVerdictOf('A100 A197 B200').points).toMatchObject({ count: 2, doubtfulIndices: [1] });
+    expect(computeTestVerdict('A100 A197 B200').points).toMatchObject({ count: 2, doubtfulIndices: [1] });
   });
 
   it.each(['A100 A150', 'A100 A150 180 B200'])('gives at least 2 for %s', (boules) => {
-    expect(computeVerdictOf(boules).points).toMatchObject({ count: 2, isAtLeast: true });
+    expect(computeTestVerdict(boules).points).toMatchObject({ count: 2, isAtLeast: true });
   });
 
   it.each(['100 A150 B200', 'A100 B103', 'A100 103', 'A100 A101 B103'])('gives none for %s', (boules) => {
-    expect(computeVerdictOf(boules).points).toBeNull();
+    expect(computeTestVerdict(boules).points).toBeNull();
   });
 });
 
 describe('circles to check', () => {
   it('includes an uncertain jack', () => {
-    expect(computeVerdictOf('100', { isJackUncertain: true }).circlesToCheck.jack).toBe(true);
+    expect(computeTestVerdict('100', { isJackUncertain: true }).circlesToCheck.jack).toBe(true);
   });
 
   it.each([
@@ -85,7 +92,7 @@ describe('circles to check', () => {
     { boules: '100 150 200?', expected: [] },
     { boules: 'A100 A150 B200? B250?', expected: [2] },
   ])('includes only the deciding boules of $boules', ({ boules, expected }) => {
-    expect(computeVerdictOf(boules).circlesToCheck.bouleIndices).toEqual(expected);
+    expect(computeTestVerdict(boules).circlesToCheck.bouleIndices).toEqual(expected);
   });
 });
 

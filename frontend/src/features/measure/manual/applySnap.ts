@@ -21,7 +21,7 @@ export function applySnap(scene: Scene, added: Circle, snapped: Circle): Scene {
   const isDuplicate = others.some(
     ({ circle }) => computeDistance(circle, snapped) < Math.min(circle.r, snapped.r),
   );
-  // The first circle of a scene has a guessed radius, which proves nothing.
+  // The first circle of a scene has an estimated radius, so its size is not compared.
   const isOtherKind =
     others.length > 0 && Math.max(snapped.r / added.r, added.r / snapped.r) > MAX_RADIUS_RATIO;
   return isDuplicate || isOtherKind ? scene : replaceCircle(scene, target.id, snapped);

@@ -7,7 +7,7 @@ import type { CircleId, Scene } from '../scene/types';
 import type { Point, Size } from '@/utils/geometry';
 
 /** Small circles can be grabbed this far from their centre. */
-export const MIN_TOUCH_RADIUS_PT = 26;
+const MIN_TOUCH_RADIUS_PT = 26;
 const HANDLE_TOUCH_RADIUS_PT = 22;
 const HANDLE_GAP_PT = 24;
 /** The viewport's bottom-right corner, where the zoom buttons would cover the handle. */
@@ -38,7 +38,7 @@ export function getHandlePoint(circle: Circle, viewport: Size): Point {
   return { x: circle.x + (isRightSideFree ? distance : -distance), y: circle.y };
 }
 
-/** The circle under a finger at `point`, in viewport points. The nearest centre wins. */
+/** The circle under a finger at `point`, in viewport points. The circle with the nearest centre is returned. */
 export function findCircleAt(point: Point, scene: Scene, view: ViewTransform): CircleId | null {
   const hits = listCircles(scene)
     .map(({ id, circle }) => ({ id, circle: projectCircle(circle, view) }))

@@ -1,7 +1,7 @@
 import type { Rect } from '../overlay/viewTransform';
 import type { Point, Size } from '@/utils/geometry';
 
-export const LOUPE_DIAMETER_PT = 112;
+const LOUPE_DIAMETER_PT = 112;
 const MARGIN_PT = 8;
 /** A finger, and the circle beside it, hide about this much above the touch point. */
 const FINGER_CLEARANCE_PT = 56;

@@ -92,7 +92,7 @@ export function frameCircles(
     computeContainScale(bounds, viewport, LABEL_PADDING_PT),
     MAX_FRAMED_RADIUS_PT / largest.r,
   );
-  // The padding gives way before empty bands appear beside the photo.
+  // The padding shrinks before empty bands appear beside the photo.
   const coveringScale = Math.min(
     computeCoverScale(photoSize, viewport),
     computeContainScale(bounds, viewport, MIN_PADDING_PT),

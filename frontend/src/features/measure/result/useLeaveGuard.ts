@@ -22,7 +22,7 @@ export interface LeaveGuard {
   isAsking: boolean;
   confirmLeave(): void;
   cancelLeave(): void;
-  /** Leaves with no question. */
+  /** Leaves without confirmation. */
   returnToMatch(match: MatchContext, measuredEnd: EndScore & { measurementId: string }): void;
 }
 
@@ -39,7 +39,7 @@ export function useLeaveGuard({ saver, isManualMode, onBackInside }: LeaveGuardO
     else setBlockedAction(data.action);
   });
 
-  // Dispatched from an effect, once the render has lifted the guard.
+  // Dispatched from an effect, once the render has disabled the guard.
   useEffect(() => {
     if (allowedAction) navigation.dispatch(allowedAction);
   }, [navigation, allowedAction]);

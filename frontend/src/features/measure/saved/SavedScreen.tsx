@@ -17,7 +17,7 @@ import { SavedRow } from './SavedRow';
 import { useSavedMeasurements } from './useSavedMeasurements';
 
 /** Screens of rows that stay mounted, each with its thumbnail. */
-const WINDOW_SIZE = 7;
+const RENDER_WINDOW_SCREEN_COUNT = 7;
 
 export function SavedScreen(): ReactElement {
   const { t, i18n } = useTranslation();
@@ -61,7 +61,7 @@ export function SavedScreen(): ReactElement {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <SavedRow entry={item} dateFormat={dateFormat} onDelete={setIdToDelete} />}
         ListEmptyComponent={renderEmptyList()}
-        windowSize={WINDOW_SIZE}
+        windowSize={RENDER_WINDOW_SCREEN_COUNT}
         contentContainerStyle={{
           flexGrow: 1,
           paddingHorizontal: GUTTER_PT,

@@ -41,12 +41,12 @@ export function CalibrationScreen(): ReactElement {
   }
 
   function resetCalibration(): void {
-    const undo = (): void => void storeCalibration(calibration).catch(showStorageError);
+    const restoreCalibration = (): void => void storeCalibration(calibration).catch(showStorageError);
     storeCalibration(null).then(
       () =>
         showToast({
           message: t('spiritLevel.calibration.resetDone'),
-          action: { label: t('common.undo'), onPress: undo },
+          action: { label: t('common.undo'), onPress: restoreCalibration },
         }),
       showStorageError,
     );

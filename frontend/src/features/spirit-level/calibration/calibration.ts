@@ -17,11 +17,11 @@ export interface Calibration {
 
 export type CalibrationError = 'moved' | 'notFlat' | 'notTurned' | 'implausible';
 
-export const MAX_OFFSET_DEGREES = 4;
+const MAX_OFFSET_DEGREES = 4;
 const MAX_READING_TILT_DEGREES = 10;
 const MAX_MAGNITUDE_ERROR_G = 0.2;
 const MAX_NOISE_RMS_G = 0.02;
-/** Between the two halves of a reading. A hand can be quiet, but it drifts; a table does not. */
+/** Between the two halves of a reading. A hand-held phone drifts even when its tremor is low. */
 const MAX_DRIFT_G = 0.006;
 
 export function applyCalibration(

@@ -5,16 +5,16 @@ import { addSample, INITIAL_SESSION, READING_DURATION_MS, startReading } from '.
 
 const HANDLING: Segment = { tremor: 'shaking', durationMs: 600 };
 
-function play(session, ...segments: Segment[]) {
+function addSegments(session, ...segments: Segment[]) {
   return createSamples(segments, session.lastTimestampMs).reduce(addSample, session);
 }
 
 function takeReading(session, segment: Segment) {
-  return play(startReading(session), { durationMs: READING_DURATION_MS + 400, ...segment });
+  return addSegments(startReading(session), { durationMs: READING_DURATION_MS + 400, ...segment });
 }
 
-function calibrate({ highSideDegrees = 0, ...table }: Segment) {
-  const session = play(takeReading(INITIAL_SESSION, { ...table, highSideDegrees }), HANDLING);
+function takeBothReadings({ highSideDegrees = 0, ...table }: Segment) {
+  const session = addSegments(takeReading(INITIAL_SESSION, { ...table, highSideDegrees }), HANDLING);
   return takeReading(session, { ...table, highSideDegrees: highSideDegrees + 180 });
 }
 
@@ -28,7 +28,7 @@ it.each([60, 5])('finds the offset whatever the slope of the table, at %i Hz', (
 
   fc.assert(
     fc.property(table, (segment) => {
-      expect(calibrate({ ...segment, rateHz }).result).toEqual({
+      expect(takeBothReadings({ ...segment, rateHz }).result).toEqual({
         offsetXG: expect.closeTo(segment.offsetG[0], 5),
         offsetYG: expect.closeTo(segment.offsetG[1], 5),
       });
@@ -38,7 +38,7 @@ it.each([60, 5])('finds the offset whatever the slope of the table, at %i Hz', (
 });
 
 it('ignores the vibration from the tap', () => {
-  const session = play(startReading(INITIAL_SESSION), HANDLING, { durationMs: READING_DURATION_MS });
+  const session = addSegments(startReading(INITIAL_SESSION), HANDLING, { durationMs: READING_DURATION_MS });
 
   expect(session.firstGravity).toEqual([0, 0, 1]);
 });
@@ -54,7 +54,7 @@ it.each([
 });
 
 it('keeps the first reading when the second one is refused', () => {
-  const session = takeReading(play(takeReading(INITIAL_SESSION, {}), HANDLING), { tremor: 'hand' });
+  const session = takeReading(addSegments(takeReading(INITIAL_SESSION, {}), HANDLING), { tremor: 'hand' });
 
   expect(session).toMatchObject({ error: 'moved', firstGravity: [0, 0, 1] });
 });
@@ -66,7 +66,7 @@ it('refuses the second reading when the phone has not been handled', () => {
 });
 
 it('refuses an offset above 4° and returns to the first reading', () => {
-  expect(calibrate({ offsetG: [0.08, 0] })).toMatchObject({
+  expect(takeBothReadings({ offsetG: [0.08, 0] })).toMatchObject({
     error: 'implausible',
     firstGravity: null,
     result: null,

@@ -9,7 +9,7 @@ import {
   type CalibrationError,
 } from './calibration';
 
-/** Samples are discarded for this long, while the vibration from the tap dies out. */
+/** Samples are discarded for this long, while the vibration from the tap decays. */
 const SETTLE_DURATION_MS = 800;
 /** Includes SETTLE_DURATION_MS. */
 export const READING_DURATION_MS = 2400;

@@ -13,7 +13,7 @@ const recordSchema = z.object({
   calibration: z.object({ offsetXG: z.number(), offsetYG: z.number() }).refine(isPlausibleCalibration),
 });
 
-/** Returns null when no valid calibration is stored; the level then uses the sensor as it is. */
+/** Returns null when no valid calibration is stored; the level then uses uncorrected samples. */
 export async function loadCalibration(): Promise<Calibration | null> {
   return (await loadStoredValue(CALIBRATION_STORAGE_KEY, recordSchema))?.calibration ?? null;
 }

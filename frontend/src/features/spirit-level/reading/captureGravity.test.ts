@@ -12,7 +12,7 @@ describe('estimateCaptureGravity', () => {
     expect(gravity).toEqual([0, 0, 1]);
   });
 
-  it('averages hand tremor away', () => {
+  it('filters out hand tremor', () => {
     const samples = createSamples([{ degrees: 8, tremor: 'hand', durationMs: 2000 }]);
 
     expect(Math.abs(computeTiltDegrees(estimateCaptureGravity(samples, TAP_MS)) - 8)).toBeLessThan(0.2);

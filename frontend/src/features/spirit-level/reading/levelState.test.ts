@@ -6,7 +6,7 @@ import uniq from 'lodash/uniq';
 import { getLevelStatus, updateLevelState } from './levelState';
 
 /** One reading per sample, from `fromMs` on. */
-function replay(segments: Segment[], fromMs = 0) {
+function replaySegments(segments: Segment[], fromMs = 0) {
   let state = null;
   return createSamples(segments)
     .map((sample) => (state = updateLevelState(state, sample)))
@@ -29,7 +29,7 @@ describe.each([60, 5])('at %i Hz', (rateHz) => {
     { degrees: 179, expected: 'screenDown' },
     { degrees: 180, expected: 'screenDown' },
   ])('reads a steady $degrees° as $expected', ({ degrees, expected }) => {
-    expect(getTransitions(replay([{ degrees, rateHz }]))).toEqual(['starting', expected]);
+    expect(getTransitions(replaySegments([{ degrees, rateHz }]))).toEqual(['starting', expected]);
   });
 
   it('changes once in each direction on a slow sweep across 3° and back', () => {
@@ -38,11 +38,11 @@ describe.each([60, 5])('at %i Hz', (rateHz) => {
       { degrees: 5, endDegrees: 1, durationMs: 8000, rateHz },
     ];
 
-    expect(getTransitions(replay(sweep))).toEqual(['starting', 'level', 'tilted', 'level']);
+    expect(getTransitions(replaySegments(sweep))).toEqual(['starting', 'level', 'tilted', 'level']);
   });
 
   it('becomes level just inside the limit once the phone has settled there', () => {
-    const readings = replay([
+    const readings = replaySegments([
       { degrees: 6, rateHz },
       { degrees: 2.9, durationMs: 5000, rateHz },
     ]);
@@ -51,7 +51,7 @@ describe.each([60, 5])('at %i Hz', (rateHz) => {
   });
 
   it('never reads as level while shaking', () => {
-    const readings = replay([{ tremor: 'shaking', durationMs: 5000, rateHz }]);
+    const readings = replaySegments([{ tremor: 'shaking', durationMs: 5000, rateHz }]);
 
     expect(getTransitions(readings)).not.toContain('level');
   });
@@ -59,11 +59,11 @@ describe.each([60, 5])('at %i Hz', (rateHz) => {
   it('leaves level on the sample of a jolt, and returns afterwards', () => {
     const jolt = { gravity: [0, 0, 1.8], durationMs: 1000 / rateHz, rateHz };
 
-    expect(getTransitions(replay([{ rateHz }, jolt, { rateHz }], 1000))).toEqual(['moving', 'level']);
+    expect(getTransitions(replaySegments([{ rateHz }, jolt, { rateHz }], 1000))).toEqual(['moving', 'level']);
   });
 
   it('stays level under hand tremor', () => {
-    const readings = replay([{ degrees: 1, tremor: 'hand', durationMs: 10_000, rateHz }], 1000);
+    const readings = replaySegments([{ degrees: 1, tremor: 'hand', durationMs: 10_000, rateHz }], 1000);
 
     expect(getTransitions(readings)).toEqual(['level']);
   });
@@ -78,7 +78,7 @@ describe.each([60, 5])('at %i Hz', (rateHz) => {
 
     fc.assert(
       fc.property(fc.array(segment, { maxLength: 8 }), (segments) =>
-        replay(segments).every(({ status, tiltDegrees }) => status !== 'level' || tiltDegrees <= 3),
+        replaySegments(segments).every(({ status, tiltDegrees }) => status !== 'level' || tiltDegrees <= 3),
       ),
       { seed: 3 },
     );
@@ -86,23 +86,23 @@ describe.each([60, 5])('at %i Hz', (rateHz) => {
 });
 
 it('keeps the angle within 0.3° under hand tremor that moves raw samples by 2°', () => {
-  const readings = replay([{ degrees: 5, tremor: 'hand', durationMs: 10_000 }], 1000);
+  const readings = replaySegments([{ degrees: 5, tremor: 'hand', durationMs: 10_000 }], 1000);
 
   expect(Math.max(...readings.map(({ tiltDegrees }) => Math.abs(tiltDegrees - 5)))).toBeLessThan(0.3);
 });
 
 it.each([3, 5, 10, 30])('covers nine tenths of a %i° step within 150 ms of samples', (degrees) => {
-  const readings = replay([{}, { degrees, durationMs: 150 }]);
+  const readings = replaySegments([{}, { degrees, durationMs: 150 }]);
 
   expect(readings.at(-1).tiltDegrees).toBeGreaterThan(degrees * 0.9);
 });
 
 it('does not overshoot a step', () => {
-  expect(maxBy(replay([{}, { degrees: 10 }]), 'tiltDegrees').tiltDegrees).toBeLessThanOrEqual(10);
+  expect(maxBy(replaySegments([{}, { degrees: 10 }]), 'tiltDegrees').tiltDegrees).toBeLessThanOrEqual(10);
 });
 
 it.each([3, 10])('does not flicker when held by hand at the %i° limit', (degrees) => {
-  const readings = replay([{ degrees, tremor: 'hand', durationMs: 10_000 }], 1000);
+  const readings = replaySegments([{ degrees, tremor: 'hand', durationMs: 10_000 }], 1000);
 
   expect(getTransitions(readings)).toHaveLength(1);
 });
@@ -110,13 +110,13 @@ it.each([3, 10])('does not flicker when held by hand at the %i° limit', (degree
 it('does not read as level while swinging through flat', () => {
   const swing = [{ degrees: 20 }, { degrees: 20, endDegrees: -20, durationMs: 1200 }];
 
-  expect(getTransitions(replay(swing))).not.toContain('level');
+  expect(getTransitions(replaySegments(swing))).not.toContain('level');
 });
 
 it('stays level through the vibration of a haptic tick', () => {
   const vibration = [0.2, -0.2, 0.15, -0.15].map((x) => ({ gravity: [x, 0, 1], durationMs: 17 }));
 
-  expect(getTransitions(replay([{}, ...vibration, {}], 1000))).toEqual(['level']);
+  expect(getTransitions(replaySegments([{}, ...vibration, {}], 1000))).toEqual(['level']);
 });
 
 it.each([
@@ -124,11 +124,11 @@ it.each([
   { gravity: [0, 0, 1.02], expected: 'level' },
   { gravity: [0, 0, 1.5], expected: 'moving' },
 ])('reads $gravity as $expected, with a finite angle', ({ gravity, expected }) => {
-  expect(replay([{ gravity }]).at(-1)).toMatchObject({ status: expected, tiltDegrees: 0 });
+  expect(replaySegments([{ gravity }]).at(-1)).toMatchObject({ status: expected, tiltDegrees: 0 });
 });
 
 it('discards the history after a gap in delivery', () => {
-  const levelState = replay([{}]).at(-1);
+  const levelState = replaySegments([{}]).at(-1);
 
   const state = updateLevelState(levelState, { gravity: [0, 0.1, 0.995], timestampMs: 9000 });
 
@@ -145,11 +145,14 @@ it.each([
   [270, 'left'],
   [315, 'topLeft'],
 ])('names the high side at %i° from the top edge %s', (highSideDegrees, expected) => {
-  expect(replay([{ degrees: 6, highSideDegrees }]).at(-1).highSide).toBe(expected);
+  expect(replaySegments([{ degrees: 6, highSideDegrees }]).at(-1).highSide).toBe(expected);
 });
 
 it('keeps one high side when held by hand between two of them', () => {
-  const readings = replay([{ degrees: 5, highSideDegrees: 22.5, tremor: 'hand', durationMs: 10_000 }], 1000);
+  const readings = replaySegments(
+    [{ degrees: 5, highSideDegrees: 22.5, tremor: 'hand', durationMs: 10_000 }],
+    1000,
+  );
 
   expect(uniq(readings.map(({ highSide }) => highSide))).toHaveLength(1);
 });

@@ -24,7 +24,7 @@ export function filterGravity(
 ): Vector3 {
   const windowSamples = samples.filter((sample) => timestampMs - sample.timestampMs < AVERAGE_WINDOW_MS);
   const average = computeMeanGravity(windowSamples);
-  // The low-pass stage would hold on to the noise of the first sample.
+  // The low-pass stage would retain the noise of the first sample.
   if (samples.length === windowSamples.length) return average;
 
   const { restingTimeConstantMs, halvingErrorDegrees } =

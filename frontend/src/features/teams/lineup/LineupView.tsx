@@ -29,7 +29,7 @@ export function LineupView({ teamDraw, lineup, onStart }: LineupViewProps): Reac
   const swap = usePlayerSwap(boardRef, teamDraw.swap);
   const { pairings, substitutes } = lineup;
 
-  function redraw(): void {
+  function handleRedraw(): void {
     swap.clearSelection();
     teamDraw.draw();
   }
@@ -57,7 +57,7 @@ export function LineupView({ teamDraw, lineup, onStart }: LineupViewProps): Reac
         variant="secondary"
         icon="shuffle"
         label={t('teams.redraw')}
-        onPress={redraw}
+        onPress={handleRedraw}
         className="grow"
       />
       <Button label={t('teams.start', { count: pairings.length })} onPress={onStart} className="grow-[3]" />
@@ -78,7 +78,7 @@ export function LineupView({ teamDraw, lineup, onStart }: LineupViewProps): Reac
           <Banner
             icon="users"
             message={t('teams.rosterChanged')}
-            action={{ label: t('teams.drawAgain'), onPress: redraw }}
+            action={{ label: t('teams.drawAgain'), onPress: handleRedraw }}
           />
         )}
         {substitutes.length > 0 && (

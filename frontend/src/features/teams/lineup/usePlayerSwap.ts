@@ -48,13 +48,13 @@ export function usePlayerSwap(
     else viewsRef.current.delete(player);
   }
 
-  function swap(first: Player, second: Player): void {
+  function commitSwap(first: Player, second: Player): void {
     void impactAsync(ImpactFeedbackStyle.Medium);
     onSwap(first, second);
   }
 
   function togglePlayer(player: Player): void {
-    if (selectedPlayer && selectedPlayer !== player) swap(selectedPlayer, player);
+    if (selectedPlayer && selectedPlayer !== player) commitSwap(selectedPlayer, player);
     setSelectedPlayer(selectedPlayer ? null : player);
   }
 
@@ -98,7 +98,7 @@ export function usePlayerSwap(
   function dropRow(player: Player, offsetPt: number): void {
     const target = findDropTarget(player, offsetPt);
     isDraggingRef.current = false;
-    if (target) swap(player, target.player);
+    if (target) commitSwap(player, target.player);
     setHoveredPlayerId(null);
     scale.set(withSpring(1, SPRING_CONFIG));
     translationPt.set(
