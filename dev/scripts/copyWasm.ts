@@ -6,4 +6,7 @@ const packagesDirectory = path.resolve(__dirname, '../../node_modules');
 const outputDirectory = path.resolve(__dirname, '../public/wasm');
 
 cpSync(path.join(packagesDirectory, '@litertjs/core/wasm'), outputDirectory, { recursive: true });
-cpSync(path.join(packagesDirectory, 'canvaskit-wasm/bin/full/canvaskit.wasm'), path.join(outputDirectory, 'canvaskit.wasm'));
+cpSync(
+  path.join(packagesDirectory, 'canvaskit-wasm/bin/full/canvaskit.wasm'),
+  path.join(outputDirectory, 'canvaskit.wasm'),
+);
