@@ -1,17 +1,17 @@
 import { create } from 'zustand';
 
-import type { CameraPermission } from '@/services/camera/Camera';
-import type { LocationPermission, Position } from '@/services/location/LocationService';
+import type { Position } from '@/services/location/LocationService';
 import type { PushPermission } from '@/services/push/PushService';
 
 import { DEMO_POSITIONS } from './demoPositions';
 import type { Tilt, Tremor } from './simulatedMotion';
+import type { DevicePermission } from '../../frontend/src/services/permission';
 
 /** The simulated state of the phone. Stand-ins read it; the control panel and Playwright write it. */
 export interface PreviewSettings {
   apiUrl: string;
   isOnline: boolean;
-  cameraPermission: CameraPermission;
+  cameraPermission: DevicePermission;
   cameraCondition: 'working' | 'missing' | 'captureFails' | 'captureHangs';
   /** The name of a file in samples/, or the URI of any other photo. */
   photo: string;
@@ -22,7 +22,7 @@ export interface PreviewSettings {
   sensorRateHz: number;
   /** The sensor's error along the screen's x axis. */
   sensorOffsetG: number;
-  locationPermission: LocationPermission;
+  locationPermission: DevicePermission;
   /** Null simulates disabled location services. */
   position: Position | null;
   pushPermission: PushPermission;

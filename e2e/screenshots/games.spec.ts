@@ -144,7 +144,7 @@ test('loading, error and empty', async ({ page, t, openApp, organizer }) => {
 
   await page.unroute(/\/games\?/);
   await pressButton(page, t('common.retry'));
-  await expect(page.getByText(t('games.list.nearbyPitches'))).toBeVisible();
+  await expect(page.getByText(t('courts.nearby'))).toBeVisible();
   await captureScreen(page, 'games-empty');
 
   await page.getByRole('radio', { name: t('common.view.map') }).click();

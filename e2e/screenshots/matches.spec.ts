@@ -17,10 +17,9 @@ import {
   WINNING_ENDS,
 } from '../support/matches';
 import { getButton } from '../support/locators';
+import { LEVELS, ROLES } from '../../frontend/src/constants/players';
 
 const LONG_NAME = 'Marie-Christine de La Tour-Saint-Maximin';
-const LEVELS = ['beginner', 'intermediate', 'confirmed', 'expert'];
-const ROLES = ['pointer', 'shooter', 'both'];
 const CLUB_GUESTS = Array.from({ length: 23 }, (_, index) => ({
   name: index % 2 === 0 ? `Jean-Baptiste Castellane-Rochegude n° ${10 + index}` : `Honorine ${index}`,
   level: LEVELS[index % LEVELS.length],

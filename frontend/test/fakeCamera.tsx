@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
-import type { CameraPermission, ViewfinderProps } from '@/services/camera/Camera';
+import type { ViewfinderProps } from '@/services/camera/Camera';
+import type { DevicePermission } from '@/services/permission';
 
 export const FAKE_PHOTO = { uri: 'file:///cache/Camera/photo.jpg', rotationDegrees: 0, focalLength35mm: 24 };
 
-export function createFakeCamera({ permission = 'granted' as CameraPermission, isMissing = false } = {}) {
+export function createFakeCamera({ permission = 'granted' as DevicePermission, isMissing = false } = {}) {
   const camera = {
     permission,
     isMissing,

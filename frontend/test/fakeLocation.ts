@@ -1,9 +1,10 @@
-import type { LocationPermission, LocationService, Position } from '@/services/location/LocationService';
+import type { LocationService, Position } from '@/services/location/LocationService';
+import type { DevicePermission } from '@/services/permission';
 
 export const MARSEILLE = { lat: 43.2965, lng: 5.3698 };
 
 interface FakeLocationOptions {
-  permission?: LocationPermission;
+  permission?: DevicePermission;
   /** Null: no fix arrives until `moveTo` is called. */
   position?: Position | null;
 }

@@ -1,10 +1,11 @@
-import type { LocationPermission, LocationService } from '@/services/location/LocationService';
+import type { LocationService } from '@/services/location/LocationService';
 
 import { usePreviewSettings } from '../previewSettings';
+import type { DevicePermission } from '../../../frontend/src/services/permission';
 
 const PRECISE_ACCURACY_METERS = 8;
 
-function getPermission(): LocationPermission {
+function getPermission(): DevicePermission {
   return usePreviewSettings.getState().locationPermission;
 }
 

@@ -1,9 +1,8 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import { LEVELS, ROLES, type Level, type Role } from '@/constants/players';
+import { LEVELS, MAX_PLAYER_NAME_LENGTH, ROLES, type Level, type Role } from '@/constants/players';
 
-export const MAX_NAME_LENGTH = 40;
 const MIN_NAME_LENGTH = 2;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
@@ -40,7 +39,7 @@ function createNewPasswordSchema(t: TFunction): FormSchema<string> {
 
 export function createDisplayNameSchema(t: TFunction): FormSchema<string> {
   const message = t('auth.invalid.displayName');
-  return z.string().trim().min(MIN_NAME_LENGTH, message).max(MAX_NAME_LENGTH, message);
+  return z.string().trim().min(MIN_NAME_LENGTH, message).max(MAX_PLAYER_NAME_LENGTH, message);
 }
 
 export function createSignInSchema(t: TFunction): FormSchema<SignInValues> {

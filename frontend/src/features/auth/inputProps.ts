@@ -1,6 +1,5 @@
 import type { TextFieldProps } from '@/components/TextField';
-
-import { MAX_NAME_LENGTH } from './formSchemas';
+import { MAX_PLAYER_NAME_LENGTH } from '@/constants/players';
 
 type InputProps = Partial<TextFieldProps>;
 
@@ -26,5 +25,5 @@ export const NAME_INPUT_PROPS = {
   autoComplete: 'given-name',
   autoCapitalize: 'words',
   autoCorrect: false,
-  maxLength: MAX_NAME_LENGTH,
+  maxLength: MAX_PLAYER_NAME_LENGTH,
 } satisfies InputProps;

@@ -1,11 +1,12 @@
 import { AppState } from 'react-native';
 
-import type { LocationPermission, LocationService, Position } from '@/services/location/LocationService';
+import type { LocationService, Position } from '@/services/location/LocationService';
+import type { DevicePermission } from '@/services/permission';
 
 export const FIRST_FIX_TIMEOUT_MS = 10_000;
 
 /** `unavailable`: the permission is granted, but location services are off or no fix has arrived. */
-export type PositionStatus = Exclude<LocationPermission, 'granted'> | 'loading' | 'available' | 'unavailable';
+export type PositionStatus = Exclude<DevicePermission, 'granted'> | 'loading' | 'available' | 'unavailable';
 
 export interface PositionState {
   status: PositionStatus;
@@ -37,7 +38,7 @@ export function createPositionStore(location: LocationService): PositionStore {
     if (!state.position) setState({ status: 'unavailable', position: null });
   }
 
-  function applyPermission(permission: LocationPermission): void {
+  function applyPermission(permission: DevicePermission): void {
     stopWatch?.();
     stopWatch = undefined;
     if (listeners.size === 0) return;

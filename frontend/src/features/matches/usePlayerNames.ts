@@ -10,7 +10,7 @@ export function usePlayerNames(game: Game, match: Match): Record<Side, string[]>
   const { t } = useTranslation();
   const participants = [...game.participants, ...game.formerParticipants];
   const getName = (participantId: string): string =>
-    participants.find(({ id }) => id === participantId)?.name ?? t('matches.formerPlayer');
+    participants.find(({ id }) => id === participantId)?.name ?? t('common.formerPlayer');
   const listNames = (side: Side): string[] =>
     participants.length === 0 ? [] : getTeam(match, side).participantIds.map(getName);
   return { A: listNames('A'), B: listNames('B') };

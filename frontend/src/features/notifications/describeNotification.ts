@@ -22,7 +22,7 @@ export function describeGame(game: Schemas['GameCore'], context: TextContext): s
 
 function describeRecap({ playerCount, results }: Schemas['Recap'], t: TFunction): string[] {
   const joinNames = ({ playerNames }: Schemas['RecapTeam']): string =>
-    playerNames.map((name) => name ?? t('games.detail.formerPlayer')).join(', ');
+    playerNames.map((name) => name ?? t('common.formerPlayer')).join(', ');
   return [
     t('games.playerCount', { count: playerCount }),
     ...results.map(({ winner, loser }) =>

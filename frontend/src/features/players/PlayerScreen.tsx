@@ -95,7 +95,7 @@ function PlayerSummary({ player }: { player: Player }): ReactElement {
         </View>
         {player.style ? (
           <Text variant="large" color="textMuted" className="max-w-full text-center">
-            {t('players.quotedStyle', { style: player.style })}
+            {t('common.quotedStyle', { style: player.style })}
           </Text>
         ) : null}
       </Card>

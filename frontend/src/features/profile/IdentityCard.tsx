@@ -47,7 +47,7 @@ export function IdentityCard({ profile }: { profile: Schemas['Profile'] }): Reac
           </Text>
         </View>
         {profile.style ? (
-          <Text className="mt-1">{t('profile.quotedStyle', { style: profile.style })}</Text>
+          <Text className="mt-1">{t('common.quotedStyle', { style: profile.style })}</Text>
         ) : null}
       </View>
     </Card>

@@ -3,8 +3,7 @@ import memoize from 'lodash/memoize';
 
 import { formatLocalDate, formatLocalTime, type DateFormat } from './formatWallClock';
 import { addDays, getWallClock, type WallClock } from './wallClock';
-
-const DAYS_PER_WEEK = 7;
+import { DAYS_PER_WEEK } from '@/constants/time';
 
 export interface StartLabels {
   isToday: boolean;

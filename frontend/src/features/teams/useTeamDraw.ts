@@ -51,7 +51,7 @@ export function useTeamDraw(game: Game, matches: Match[]): TeamDraw {
     id,
     level,
     role,
-    name: name ?? t('matches.formerPlayer'),
+    name: name ?? t('common.formerPlayer'),
   }));
   const presentPlayers = players.filter(({ id }) => !absentIds.includes(id));
   const format = selectedFormat ?? suggestFormat(presentPlayers.length);

@@ -26,5 +26,7 @@ export const common = {
   levels: { beginner: 'Beginner', intermediate: 'Intermediate', confirmed: 'Confirmed', expert: 'Expert' },
   roles: { pointer: 'Pointer', shooter: 'Shooter', both: 'Pointer and shooter' },
   shortRoles: { pointer: 'Pointer', shooter: 'Shooter', both: 'Both' },
+  formerPlayer: 'Former player',
+  quotedStyle: '“{{style}}”',
   tabs: { Measure: 'Measure', Games: 'Games', Organize: 'Organize', Courts: 'Courts', Profile: 'Profile' },
 };

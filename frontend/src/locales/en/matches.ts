@@ -11,7 +11,6 @@ export const matches = {
   parallelLabel: 'Match {{number}}, {{A}} to {{B}}',
   team: 'Team {{side}}',
   teamScore: 'Team {{side}}: {{score}}',
-  formerPlayer: 'Former player',
   score: '{{A}} – {{B}}',
   series: 'Series {{A}} – {{B}}',
   watching: 'Live. The score updates after each end.',

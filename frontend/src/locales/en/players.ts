@@ -6,7 +6,6 @@ export const players = {
   nearby: 'Nearby',
   friend: 'Friend',
   distance: 'about {{distanceKm}} km',
-  quotedStyle: '“{{style}}”',
   anyLevel: 'Any level',
   anyRole: 'Any role',
   clearFilters: 'Clear filters',

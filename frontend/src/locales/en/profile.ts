@@ -7,7 +7,6 @@ export const profile = {
   style: 'Playing style',
   styleHint: 'For example: “{{example}}”',
   styleExample: 'Careful pointer, always up for a rematch',
-  quotedStyle: '“{{style}}”',
   myGames: 'My games',
   friends: 'Friends',
   findPlayers: 'Find players',

@@ -28,6 +28,8 @@ export const common: typeof english = {
   levels: { beginner: 'Débutant', intermediate: 'Intermédiaire', confirmed: 'Confirmé', expert: 'Expert' },
   roles: { pointer: 'Pointeur', shooter: 'Tireur', both: 'Milieu' },
   shortRoles: { pointer: 'Pointeur', shooter: 'Tireur', both: 'Milieu' },
+  formerPlayer: 'Ancien joueur',
+  quotedStyle: '« {{style}} »',
   tabs: {
     Measure: 'Mesurer',
     Games: 'Parties',

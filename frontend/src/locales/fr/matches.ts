@@ -13,7 +13,6 @@ export const matches: typeof english = {
   parallelLabel: 'Match {{number}}, {{A}} à {{B}}',
   team: 'Équipe {{side}}',
   teamScore: 'Équipe {{side}} : {{score}}',
-  formerPlayer: 'Ancien joueur',
   score: '{{A}} – {{B}}',
   series: 'Manches {{A}} – {{B}}',
   watching: 'En direct. Le score s’actualise après chaque mène.',

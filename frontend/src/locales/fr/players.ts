@@ -8,7 +8,6 @@ export const players: typeof english = {
   nearby: 'À proximité',
   friend: 'Ami',
   distance: 'env. {{distanceKm}} km',
-  quotedStyle: '« {{style}} »',
   anyLevel: 'Tous niveaux',
   anyRole: 'Tous rôles',
   clearFilters: 'Effacer les filtres',

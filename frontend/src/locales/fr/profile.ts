@@ -10,7 +10,6 @@ export const profile: typeof english = {
   style: 'Style de jeu',
   styleHint: 'Par exemple : « {{example}} »',
   styleExample: 'Pointeur appliqué, jamais contre une revanche',
-  quotedStyle: '« {{style}} »',
   myGames: 'Mes parties',
   friends: 'Amis',
   findPlayers: 'Trouver des joueurs',

@@ -1,7 +1,5 @@
 import type { ComponentType, Ref } from 'react';
-
-/** After `denied` the system can prompt again (Android only); after `blocked` only its settings can grant. */
-export type CameraPermission = 'undetermined' | 'granted' | 'denied' | 'blocked';
+import type { DevicePermission } from '../permission';
 
 export type RotationDegrees = 0 | 90 | 180 | 270;
 
@@ -32,8 +30,8 @@ export interface ViewfinderProps {
 export const VIEWFINDER_ASPECT_RATIO = 3 / 4;
 
 export interface Camera {
-  getPermission(): Promise<CameraPermission>;
-  requestPermission(): Promise<CameraPermission>;
+  getPermission(): Promise<DevicePermission>;
+  requestPermission(): Promise<DevicePermission>;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
   /** Fills its parent, which must have VIEWFINDER_ASPECT_RATIO. The camera runs while it is mounted. */

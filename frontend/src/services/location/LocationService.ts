@@ -1,5 +1,4 @@
-/** `denied` can be requested again; `blocked` can only be changed in the system settings. */
-export type LocationPermission = 'undetermined' | 'granted' | 'denied' | 'blocked';
+import type { DevicePermission } from '../permission';
 
 /** A WGS 84 position in degrees. */
 export interface Position {
@@ -13,9 +12,9 @@ export interface PrecisePosition extends Position {
 }
 
 export interface LocationService {
-  getPermission(): Promise<LocationPermission>;
+  getPermission(): Promise<DevicePermission>;
   /** Shows the system prompt. */
-  requestPermission(): Promise<LocationPermission>;
+  requestPermission(): Promise<DevicePermission>;
   openSettings(): Promise<void>;
   /**
    * Follows the position at low power, to about 100 m, and shows no prompt. Requires the permission.

@@ -1,19 +1,11 @@
 import * as ExpoLocation from 'expo-location';
 import { Linking } from 'react-native';
 
-import type { LocationPermission, LocationService, Position } from './LocationService';
+import type { LocationService, Position } from './LocationService';
+import { convertPermission } from '../permission';
 
 const WATCH_DISTANCE_INTERVAL_METERS = 50;
 const MAX_CACHED_POSITION_AGE_MS = 15 * 60_000;
-
-function convertPermission({
-  status,
-  canAskAgain,
-}: ExpoLocation.LocationPermissionResponse): LocationPermission {
-  if (status === 'granted') return 'granted';
-  if (status === 'undetermined') return 'undetermined';
-  return canAskAgain ? 'denied' : 'blocked';
-}
 
 function convertPosition({ coords }: ExpoLocation.LocationObject): Position {
   return { lat: coords.latitude, lng: coords.longitude };

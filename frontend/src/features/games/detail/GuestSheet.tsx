@@ -15,13 +15,11 @@ import { LevelPicker } from '@/components/LevelPicker';
 import { RolePicker } from '@/components/RolePicker';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
-import { LEVELS, ROLES } from '@/constants/players';
+import { LEVELS, MAX_PLAYER_NAME_LENGTH, ROLES } from '@/constants/players';
 import { useToast } from '@/context/ToastContext';
 
-const MAX_NAME_LENGTH = 40;
-
 const guestSchema = z.object({
-  name: z.string().trim().min(1).max(MAX_NAME_LENGTH),
+  name: z.string().trim().min(1).max(MAX_PLAYER_NAME_LENGTH),
   role: z.enum(ROLES),
   level: z.enum(LEVELS),
 });

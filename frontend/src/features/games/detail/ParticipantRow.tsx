@@ -23,7 +23,7 @@ export function ParticipantRow({
   children,
 }: ParticipantRowProps): ReactElement {
   const { t } = useTranslation();
-  const name = participant.name ?? t('games.detail.formerPlayer');
+  const name = participant.name ?? t('common.formerPlayer');
   return (
     <View testID="participant" className="min-h-14 flex-row items-center gap-1">
       <View accessible className="flex-1 flex-row items-center gap-3 py-2">

@@ -35,7 +35,7 @@ export function PlayersSection({ game, isUpcoming }: PlayersSectionProps): React
   const playerCount = getReservedCount(game);
 
   function renderControl(participant: Participant): ReactElement | null {
-    const name = participant.name ?? t('games.detail.formerPlayer');
+    const name = participant.name ?? t('common.formerPlayer');
     if (participant.isOrganizer) return null;
     return participant.isGuest ? (
       <IconButton

@@ -47,7 +47,7 @@ export function RemoveParticipantSheet({
   onClose,
 }: SheetProps & { participant: Schemas['Participant'] }): ReactElement {
   const { t } = useTranslation();
-  const name = participant.name ?? t('games.detail.formerPlayer');
+  const name = participant.name ?? t('common.formerPlayer');
   return (
     <MutationConfirmSheet
       title={t('games.detail.removeTitle', { name })}

@@ -47,7 +47,7 @@ export function EmptyResultsActions({
           onPress={() => onChangeFilters({ ...DEFAULT_FILTERS, radiusKm: filters.radiusKm })}
         />
       ) : (
-        <Button size={size} label={t('games.list.organizeHere')} onPress={() => openOrganize()} />
+        <Button size={size} label={t('courts.organizeHere')} onPress={() => openOrganize()} />
       )}
       {widerRadiusKm !== undefined && (
         <Button
@@ -72,14 +72,14 @@ export function EmptyResults({ origin, ...controls }: FilterControls & { origin:
         <EmptyResultsActions {...controls} />
       </EmptyState>
       {pitches.length > 0 && (
-        <Section title={t('games.list.nearbyPitches')}>
+        <Section title={t('courts.nearby')}>
           <ListCard>
             {pitches.map((field) => (
               <ListRow
                 key={field.id}
                 icon="calendar-plus"
                 title={field.name}
-                subtitle={`${formatDistanceKm(computeDistanceKm(origin, field), i18n.language)} · ${t('games.list.organizeHere')}`}
+                subtitle={`${formatDistanceKm(computeDistanceKm(origin, field), i18n.language)} · ${t('courts.organizeHere')}`}
                 onPress={() => openOrganize(field.id)}
               />
             ))}

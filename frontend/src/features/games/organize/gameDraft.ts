@@ -2,14 +2,13 @@ import type { Schemas } from '@/api/types';
 import type { Level } from '@/constants/players';
 
 import { addDays, getWallClock, isBefore, type WallClock } from '@/features/schedule/wallClock';
-import { MINUTE_MS } from '@/constants/time';
+import { DAYS_PER_WEEK, MINUTE_MS } from '@/constants/time';
 
 export const MIN_PLAYER_COUNT = 2;
 export const MAX_PLAYER_COUNT = 24;
 export const DEFAULT_PLAYER_COUNT = 6;
 export const MAX_DAYS_AHEAD = 365;
 
-const DAYS_PER_WEEK = 7;
 const DEFAULT_START_TIME = '18:00';
 const LATEST_DEFAULT_START_TIME = '20:00';
 const DEFAULT_LEAD_MS = 45 * MINUTE_MS;
@@ -75,7 +74,7 @@ export function createRepeatDraft(
 export function getSuggestedFormat(playerCount: number): 'singles' | 'doubles' | 'triples' | 'uneven' {
   if (playerCount % 6 === 0) return 'triples';
   if (playerCount % 4 === 0) return 'doubles';
-  return playerCount % 2 === 0 ? 'singles' : 'uneven';
+  return playerCount === 2 ? 'singles' : 'uneven';
 }
 
 export function buildGameSettings(

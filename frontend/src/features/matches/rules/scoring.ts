@@ -4,7 +4,6 @@ import type { End, Match, Team } from '@/api/matches';
 
 export const DEFAULT_TARGET_SCORE = 13;
 export const TIEBREAKER_TARGET_SCORE = 7;
-export const MAX_END_POINTS = 6;
 
 export const SIDES = ['A', 'B'] as const;
 export type Side = (typeof SIDES)[number];

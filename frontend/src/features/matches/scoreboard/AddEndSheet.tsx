@@ -9,8 +9,9 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 
 import type { EndInput } from '../queue/createOperations';
-import { MAX_END_POINTS, type Side } from '../rules/scoring';
+import type { Side } from '../rules/scoring';
 import { SIDE_STYLES } from '../sideStyles';
+import { MAX_END_POINTS } from '@/constants/rules';
 
 const POINT_VALUES = range(1, MAX_END_POINTS + 1);
 

@@ -2,18 +2,18 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
-import type { CameraPermission } from '@/services/camera/Camera';
+import type { DevicePermission } from '@/services/permission';
 
 interface CameraPermissionState {
   /** Null until the first check completes. */
-  permission: CameraPermission | null;
+  permission: DevicePermission | null;
   requestPermission: () => void;
 }
 
 /** Checks on each focus and each return to the foreground, since the system settings can change it. */
 export function useCameraPermission(isFocused: boolean): CameraPermissionState {
   const { camera } = useServices();
-  const [permission, setPermission] = useState<CameraPermission | null>(null);
+  const [permission, setPermission] = useState<DevicePermission | null>(null);
 
   useEffect(() => {
     if (!isFocused) return;

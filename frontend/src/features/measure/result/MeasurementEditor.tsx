@@ -18,7 +18,7 @@ import { measureScene } from '../scene/measureScene';
 import type { CircleId, Scene } from '../scene/types';
 import { useSceneHistory } from '../scene/useSceneHistory';
 import { ShareButton } from '../share/ShareButton';
-import { AddEndSheet } from './AddEndSheet';
+import { MeasuredEndSheet } from './MeasuredEndSheet';
 import type { MeasurementSource } from './loadSource';
 import { ResultActions } from './ResultActions';
 import { ResultPanel } from './ResultPanel';
@@ -148,7 +148,7 @@ export function MeasurementEditor({ source, matchContext }: MeasurementEditorPro
         />
       )}
       {isEndSheetOpen && matchContext && (
-        <AddEndSheet
+        <MeasuredEndSheet
           teamNames={matchContext.teamNames}
           measuredPoints={result?.verdict.points ?? null}
           saver={saver}

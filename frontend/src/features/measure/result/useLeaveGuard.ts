@@ -7,7 +7,7 @@ import {
 import { useEffect, useState } from 'react';
 
 import type { MatchContext } from '../routeParams';
-import type { EndScore } from './AddEndSheet';
+import type { EndScore } from './MeasuredEndSheet';
 import type { MeasurementSaver } from './useSaveMeasurement';
 
 interface LeaveGuardOptions {

@@ -18,8 +18,8 @@ import type { MatchContext } from '../routeParams';
 import { TEAM_IDS, TEAM_STYLES } from '../scene/teamStyles';
 import { Disc } from './Disc';
 import type { MeasurementSaver } from './useSaveMeasurement';
+import { MAX_END_POINTS } from '@/constants/rules';
 
-const MAX_END_POINTS = 6;
 const POINT_OPTIONS = range(1, MAX_END_POINTS + 1).map((value) => ({ value, label: String(value) }));
 
 export interface EndScore {
@@ -27,7 +27,7 @@ export interface EndScore {
   points: number;
 }
 
-interface AddEndSheetProps {
+interface MeasuredEndSheetProps {
   teamNames: MatchContext['teamNames'];
   measuredPoints: TeamPoints | null;
   saver: MeasurementSaver;
@@ -35,13 +35,13 @@ interface AddEndSheetProps {
   onClose: () => void;
 }
 
-export function AddEndSheet({
+export function MeasuredEndSheet({
   teamNames,
   measuredPoints,
   saver,
   onSubmit,
   onClose,
-}: AddEndSheetProps): ReactElement {
+}: MeasuredEndSheetProps): ReactElement {
   const { t } = useTranslation();
   const [team, setTeam] = useState(measuredPoints?.team ?? null);
   const [points, setPoints] = useState(Math.min(measuredPoints?.count ?? 1, MAX_END_POINTS));
