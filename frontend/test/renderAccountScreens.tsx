@@ -1,5 +1,4 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fireEvent, screen } from '@testing-library/react-native';
 import { useEffect, useState, type ComponentType } from 'react';
 
 import { navigationRef } from '@/context/navigationRef';
@@ -62,15 +61,4 @@ export function renderAccountScreens(
 
 export function getCurrentRoute() {
   return navigationRef.getCurrentRoute();
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
-
-/** Types each value into the input with that label. */
-export async function fillInputs(valuesByLabel: Record<string, string>) {
-  for (const [label, value] of Object.entries(valuesByLabel)) {
-    fireEvent.changeText(await screen.findByLabelText(label), value);
-  }
 }

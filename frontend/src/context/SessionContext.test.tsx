@@ -7,13 +7,14 @@ import { createQueryClient } from '@/api/queryClient';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { Text } from '@/components/Text';
 import { createGame, createInvitation, createProfile } from '@test/factories';
-import { getCurrentRoute, pressButton, renderAccountScreens } from '@test/renderAccountScreens';
+import { getCurrentRoute, renderAccountScreens } from '@test/renderAccountScreens';
 import { createFakeServer, FakeApiError } from '@test/renderWithProviders';
 
 import { useAccountData } from './accountData';
 import { useSession } from './SessionContext';
 import { loadSession, saveSession } from './sessionStorage';
 import { loadStoredState } from './useStoredState';
+import { pressButton } from '@test/interactions';
 
 /** The persister writes at most once a second. */
 const CACHE_WRITE_TIMEOUT_MS = 5000;

@@ -4,12 +4,13 @@ import { Button } from '@/components/Button';
 import { navigationRef } from '@/context/navigationRef';
 import { useSession } from '@/context/SessionContext';
 import { createProfile } from '@test/factories';
-import { fillInputs, getCurrentRoute, pressButton, renderAccountScreens } from '@test/renderAccountScreens';
+import { getCurrentRoute, renderAccountScreens } from '@test/renderAccountScreens';
 import { createFakeServer } from '@test/renderWithProviders';
+import { fillInputs, pressButton } from '@test/interactions';
 
 const CREDENTIALS = { Email: 'lea@example.org', Password: 'carreau13' };
 
-async function openSignIn() {
+async function startAction() {
   const action = jest.fn(() => getCurrentRoute().name);
   const profile = createProfile();
   const server = createFakeServer({ profile });
@@ -26,6 +27,12 @@ async function openSignIn() {
   return { ...view, action };
 }
 
+async function openSignIn() {
+  const view = await startAction();
+  await selectMode('Sign in');
+  return view;
+}
+
 function waitForHome() {
   return waitFor(() => expect(getCurrentRoute().name).toBe('Home'));
 }
@@ -33,6 +40,12 @@ function waitForHome() {
 async function selectMode(name) {
   fireEvent.press(await screen.findByRole('radio', { name }));
 }
+
+it('opens on sign-up when an action needs an account', async () => {
+  await startAction();
+
+  expect(await screen.findByRole('radio', { name: 'Sign up' })).toBeChecked();
+});
 
 describe('sign-in', () => {
   it('normalizes an email with a space and capitals', async () => {

@@ -1,9 +1,10 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createField, createProfile } from '@test/factories';
 import { createFakeLocation, MARSEILLE } from '@test/fakeLocation';
 import { createFakeServer, renderWithProviders } from '@test/renderWithProviders';
 
 import { FieldPickerSheet } from './FieldPickerSheet';
+import { pressButton } from '@test/interactions';
 
 function renderPicker({ server = createFakeServer(), location = createFakeLocation() } = {}) {
   const onSelect = jest.fn();
@@ -13,10 +14,6 @@ function renderPicker({ server = createFakeServer(), location = createFakeLocati
     { profile: createProfile(), server },
   );
   return { server, onSelect };
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function fillNewField({ name = 'Chez Mamie', address = '3 rue des Lilas, Aubagne' } = {}) {

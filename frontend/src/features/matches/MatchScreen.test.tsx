@@ -8,6 +8,7 @@ import { createMatch, createOrganizedGame } from '@test/matchFactories';
 import { renderMatchStack } from '@test/renderMatchStack';
 
 import { getQueueKey } from './queue/queueStorage';
+import { pressButton } from '@test/interactions';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
@@ -22,11 +23,6 @@ async function renderMatch(matches, gameOverrides = {}) {
   const view = await renderMatchStack(game, { name: 'Match', params: { matchId: matches.at(-1).id } });
   await screen.findByLabelText(/^Team A: /);
   return view;
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function addEnd(buttonName) {
@@ -147,7 +143,7 @@ describe('MatchScreen', () => {
 });
 
 describe('the queue and the session', () => {
-  it('sends an end that met a 401 after the next sign-in', async () => {
+  it('sends an end that received a 401 after the next sign-in', async () => {
     const match = createMatch();
     const { server, profile, getSession } = await renderMatch([match]);
     server.refuse('post', '/matches/{matchId}/ends', 401, 'unauthorized');

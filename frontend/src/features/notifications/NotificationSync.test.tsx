@@ -6,12 +6,16 @@ import { useUpdateNotificationPreferences } from '@/api/profile';
 import { Button } from '@/components/Button';
 import { useSession } from '@/context/SessionContext';
 import { createGame, createNotification, createProfile } from '@test/factories';
-import { getCurrentRoute, pressButton, renderAccountScreens } from '@test/renderAccountScreens';
+import { getCurrentRoute, renderAccountScreens } from '@test/renderAccountScreens';
 import { createFakeServer, FakePush } from '@test/renderWithProviders';
+import { pressButton } from '@test/interactions';
 
 /** Converts a time of 13 June 2037 in Paris. */
-const toInstantMs = (localTime) => Date.parse(`2037-06-13T${localTime}:00+02:00`);
-const createStart = (localTime) => ({ localTime, startsAt: new Date(toInstantMs(localTime)).toISOString() });
+const parseParisTimeMs = (localTime) => Date.parse(`2037-06-13T${localTime}:00+02:00`);
+const createStart = (localTime) => ({
+  localTime,
+  startsAt: new Date(parseParisTimeMs(localTime)).toISOString(),
+});
 
 const game = createGame({ ...createStart('18:00'), viewerRelation: 'participant' });
 
@@ -54,12 +58,12 @@ async function waitUntilIdle(queryClient) {
 
 function expectReminders(push, localTimes) {
   return waitFor(() =>
-    expect(push.state.scheduled.map(({ fireAtMs }) => fireAtMs)).toEqual(localTimes.map(toInstantMs)),
+    expect(push.state.scheduled.map(({ fireAtMs }) => fireAtMs)).toEqual(localTimes.map(parseParisTimeMs)),
   );
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: toInstantMs('16:30') });
+  jest.useFakeTimers({ now: parseParisTimeMs('16:30') });
   await AsyncStorage.clear();
 });
 
@@ -69,7 +73,7 @@ describe('reminders', () => {
 
     expect(push.state.scheduled).toMatchObject([
       {
-        fireAtMs: toInstantMs('17:00'),
+        fireAtMs: parseParisTimeMs('17:00'),
         gameId: game.id,
         body: expect.stringMatching(/^Today, (18:00|6:00\sPM) · Boulodrome du Pharo$/),
       },
@@ -147,7 +151,7 @@ describe('reminders', () => {
   it('does not repeat one that has fired', async () => {
     const { push, unmount } = await renderSync();
     unmount();
-    jest.setSystemTime(toInstantMs('17:10'));
+    jest.setSystemTime(parseParisTimeMs('17:10'));
     push.deliverDueReminders(Date.now());
 
     await renderSync({ push });

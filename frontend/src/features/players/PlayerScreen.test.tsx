@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createGame,
   createParticipant,
@@ -9,6 +9,7 @@ import {
 import { createFakeServer, renderWithProviders } from '@test/renderWithProviders';
 
 import { PlayerScreen } from './PlayerScreen';
+import { pressButton } from '@test/interactions';
 
 function renderPlayer(player, data = {}) {
   const server = createFakeServer({ players: [player], ...data });
@@ -18,10 +19,6 @@ function renderPlayer(player, data = {}) {
     { profile: createProfile(), server },
   );
   return server;
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('shows a sent friend request', async () => {

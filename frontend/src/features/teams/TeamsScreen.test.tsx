@@ -1,13 +1,9 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { createPermissions } from '@test/factories';
 import { createOrganizedGame } from '@test/matchFactories';
 import { renderMatchStack } from '@test/renderMatchStack';
-
-async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
+import { pressButton, pressControl } from '@test/interactions';
 
 function renderTeams(playerCount, gameOverrides = {}) {
   return renderMatchStack({ ...createOrganizedGame(playerCount), ...gameOverrides }, { name: 'Teams' });
@@ -24,7 +20,7 @@ describe('TeamsScreen', () => {
     await renderTeams(7);
 
     await pressControl('radio', 'Doubles');
-    await pressControl('button', 'Draw teams');
+    await pressButton('Draw teams');
 
     expect(['Team A', 'Team B', 'Waiting team'].map((title) => listNames(title).length)).toEqual([2, 2, 2]);
     expect(screen.getByText(new RegExp(`${listNames('Substitute')[0]} is the substitute`))).toBeOnTheScreen();
@@ -43,7 +39,7 @@ describe('TeamsScreen', () => {
     await renderTeams(3);
 
     await pressControl('checkbox', /^Karim/);
-    await pressControl('button', 'Draw teams');
+    await pressButton('Draw teams');
 
     expect([...listNames('Team A'), ...listNames('Team B')].sort()).toEqual(['Lea', 'Tom']);
   });
@@ -52,15 +48,15 @@ describe('TeamsScreen', () => {
     await renderTeams(3);
     await pressControl('checkbox', /^Karim/);
 
-    await pressControl('button', 'Back');
-    await pressControl('button', 'Draw teams');
+    await pressButton('Back');
+    await pressButton('Draw teams');
 
     expect(await screen.findByRole('checkbox', { name: /^Karim/ })).not.toBeChecked();
   });
 
   it('swaps two players with a tap on each', async () => {
     await renderTeams(4);
-    await pressControl('button', 'Draw teams');
+    await pressButton('Draw teams');
     const [movedName, keptName] = listNames('Team A');
     const [incomingName] = listNames('Team B');
 
@@ -72,10 +68,10 @@ describe('TeamsScreen', () => {
 
   it('starts the match without a network', async () => {
     const { network } = await renderTeams(2);
-    await pressControl('button', 'Draw teams');
+    await pressButton('Draw teams');
     await network.setIsOnline(false);
 
-    await pressControl('button', 'Start match');
+    await pressButton('Start match');
 
     expect(await screen.findByText('Match to 13')).toBeOnTheScreen();
   });

@@ -5,7 +5,6 @@ import { deviceCamera } from './deviceCamera';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-camera', () => ({
-  PermissionStatus: jest.requireActual('expo').PermissionStatus,
   Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
 }));
 

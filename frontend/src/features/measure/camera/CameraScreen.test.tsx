@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createFakeCamera, FAKE_PHOTO } from '@test/fakeCamera';
 import { renderCamera } from '@test/renderCamera';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   CALIBRATION_STORAGE_KEY,
@@ -9,6 +9,7 @@ import {
 } from '@/features/spirit-level/calibration/calibrationStorage';
 
 import { CAPTURE_TIMEOUT_MS } from './usePhotoCapture';
+import { pressButton, pressControl } from '@test/interactions';
 
 const TOP_EDGE_RAISED = { gravity: [0, 0.28, 0.96], durationMs: 300 };
 
@@ -17,10 +18,6 @@ beforeEach(async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   await AsyncStorage.clear();
 });
-
-function press(name: string, role = 'button') {
-  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
-}
 
 function matchVector(components: number[]) {
   return components.map((component) => expect.closeTo(component, 5));
@@ -36,7 +33,7 @@ describe('permission', () => {
   it.each(['undetermined', 'denied'])('starts the camera once granted from %s', async (permission) => {
     await renderCamera(createFakeCamera({ permission }));
 
-    await press('Turn on the camera');
+    await pressButton('Turn on the camera');
 
     expect(screen.getByTestId('viewfinder')).toBeOnTheScreen();
   });
@@ -44,7 +41,7 @@ describe('permission', () => {
   it.each(['denied', 'blocked'])('opens the settings when %s', async (permission) => {
     const { camera } = await renderCamera(createFakeCamera({ permission }));
 
-    await press('Open settings');
+    await pressButton('Open settings');
 
     expect(camera.openSettings).toHaveBeenCalledTimes(1);
   });
@@ -53,7 +50,7 @@ describe('permission', () => {
     const { camera } = await renderCamera(createFakeCamera({ permission: 'blocked' }));
     camera.openSettings.mockRejectedValue(new Error('No activity found'));
 
-    await press('Open settings');
+    await pressButton('Open settings');
 
     expect(screen.getByText(/Open your phone’s settings/)).toBeOnTheScreen();
   });
@@ -73,7 +70,7 @@ describe('lifecycle', () => {
   it('stops the camera and the sensor behind another screen', async () => {
     const { accelerometer } = await renderCamera();
 
-    await press('Saved');
+    await pressButton('Saved');
 
     expect(screen.queryByTestId('viewfinder', { includeHiddenElements: true })).toBeNull();
     expect(accelerometer.isRunning()).toBe(false);
@@ -93,7 +90,7 @@ describe('lifecycle', () => {
     await setAppState('background');
     await setAppState('active');
 
-    await press('Take the photo');
+    await pressButton('Take the photo');
 
     expect(getRoute().name).toBe('MeasureResult');
   });
@@ -102,7 +99,7 @@ describe('lifecycle', () => {
     const { camera } = await renderCamera(createFakeCamera({ isMissing: true }));
 
     camera.isMissing = false;
-    await press('Try again');
+    await pressButton('Try again');
 
     expect(screen.getByTestId('viewfinder')).toBeOnTheScreen();
   });
@@ -116,7 +113,7 @@ describe('lifecycle', () => {
   it('turns the torch on', async () => {
     await renderCamera();
 
-    await press('Torch', 'switch');
+    await pressControl('switch', 'Torch');
 
     expect(screen.getByTestId('viewfinder-with-torch')).toBeOnTheScreen();
   });
@@ -134,7 +131,7 @@ describe('capture', () => {
     camera.takePhoto.mockResolvedValue({ ...FAKE_PHOTO, rotationDegrees });
     await accelerometer.play(TOP_EDGE_RAISED);
 
-    await press('Take the photo');
+    await pressButton('Take the photo');
 
     expect(getRoute().params.capture).toEqual({
       photoUri: FAKE_PHOTO.uri,
@@ -147,7 +144,7 @@ describe('capture', () => {
     const { accelerometer, getRoute } = await renderCamera();
     await accelerometer.play({ ...TOP_EDGE_RAISED, offsetG: [0.03, -0.02] });
 
-    await press('Take the photo');
+    await pressButton('Take the photo');
 
     expect(getRoute().params.capture.pose.gravity).toEqual(matchVector(TOP_EDGE_RAISED.gravity));
   });
@@ -157,7 +154,7 @@ describe('capture', () => {
     const { accelerometer, getRoute } = await renderCamera();
     await accelerometer.play(TOP_EDGE_RAISED);
 
-    await press('Take the photo');
+    await pressButton('Take the photo');
 
     expect(getRoute().params.capture.pose.gravity).toEqual(matchVector(TOP_EDGE_RAISED.gravity));
   });
@@ -170,7 +167,7 @@ describe('capture', () => {
     await accelerometer.play(...segments);
     await act(() => jest.advanceTimersByTimeAsync(2000));
 
-    await press('Take the photo');
+    await pressButton('Take the photo');
 
     expect(getRoute().params.capture.pose.gravity).toBeNull();
   });
@@ -180,7 +177,7 @@ describe('capture', () => {
     const { getRoute, navigate } = await renderCamera();
     await navigate('MatchCamera', { matchContext });
 
-    await press('Take the photo');
+    await pressButton('Take the photo');
 
     expect(getRoute()).toMatchObject({ name: 'MeasureResult', params: { matchContext } });
   });
@@ -189,8 +186,8 @@ describe('capture', () => {
     const { camera } = await renderCamera();
     camera.takePhoto.mockReturnValue(new Promise(() => undefined));
 
-    await press('Take the photo');
-    await press('Take the photo');
+    await pressButton('Take the photo');
+    await pressButton('Take the photo');
 
     expect(camera.takePhoto).toHaveBeenCalledTimes(1);
   });
@@ -198,10 +195,10 @@ describe('capture', () => {
   it('reports a failure, then captures on the next tap', async () => {
     const { camera, getRoute } = await renderCamera();
     camera.takePhoto.mockRejectedValueOnce(new Error('ERR_IMAGE_CAPTURE_FAILED'));
-    await press('Take the photo');
+    await pressButton('Take the photo');
     expect(screen.getByText('The photo didn’t work. Try again.')).toBeOnTheScreen();
 
-    await press('Take the photo');
+    await pressButton('Take the photo');
 
     expect(getRoute().name).toBe('MeasureResult');
   });
@@ -210,7 +207,7 @@ describe('capture', () => {
     const { camera } = await renderCamera();
     camera.takePhoto.mockReturnValue(new Promise(() => undefined));
 
-    await press('Take the photo');
+    await pressButton('Take the photo');
     await act(() => jest.advanceTimersByTimeAsync(CAPTURE_TIMEOUT_MS));
 
     expect(screen.getByText('The photo didn’t work. Try again.')).toBeOnTheScreen();
@@ -220,8 +217,8 @@ describe('capture', () => {
     const { camera, getRoute } = await renderCamera();
     let deliverPhoto;
     camera.takePhoto.mockReturnValue(new Promise((resolve) => (deliverPhoto = resolve)));
-    await press('Take the photo');
-    await press('Saved');
+    await pressButton('Take the photo');
+    await pressButton('Saved');
 
     await act(async () => deliverPhoto(FAKE_PHOTO));
 

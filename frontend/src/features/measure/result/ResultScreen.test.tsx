@@ -10,6 +10,7 @@ import { navigationRef } from '@/context/navigationRef';
 
 import { listMeasurementIds } from '../storage/measurementStore';
 import { ResultScreen } from './ResultScreen';
+import { pressButton, pressControl } from '@test/interactions';
 
 const mockDetector = { detectCircles: jest.fn(), readPhoto: async () => new Uint8Array() };
 jest.mock('../useDetector', () => ({ useDetector: () => mockDetector }));
@@ -45,12 +46,9 @@ function openCapture(scene = createScene([100, 120, 200]), params = {}) {
   return openResult({ capture: CAPTURE, ...params });
 }
 
-function press(name, role = 'button') {
-  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
-}
-
 async function assignTeams(teams) {
-  for (const [index, team] of [...teams].entries()) await press(`Boule ${index + 1}: team ${team}`, 'radio');
+  for (const [index, team] of [...teams].entries())
+    await pressControl('radio', `Boule ${index + 1}: team ${team}`);
 }
 
 function selectCircle(name) {
@@ -104,15 +102,15 @@ describe('with an uncertain jack', () => {
   });
 
   it('gives the verdict once the jack is confirmed', async () => {
-    await press('It’s right');
+    await pressButton('It’s right');
 
     expect(screen.getByRole('heading', { name: 'Boule 1 has the point' })).toBeOnTheScreen();
   });
 
   it('gives the verdict once the jack is fixed', async () => {
-    await press('Fix it');
-    await press('Move right');
-    await press('Done');
+    await pressButton('Fix it');
+    await pressButton('Move right');
+    await pressButton('Done');
 
     expect(screen.getByText('Closest by 22 mm')).toBeOnTheScreen();
   });
@@ -121,51 +119,51 @@ describe('with an uncertain jack', () => {
 describe('in Manual mode', () => {
   it('moves the selected boule by 1 mm per press', async () => {
     await openCapture();
-    await press('Adjust');
+    await pressButton('Adjust');
     selectCircle('Boule 1 · 10.0 cm');
 
-    await press('Move left');
-    await press('Move left');
+    await pressButton('Move left');
+    await pressButton('Move left');
 
     expect(screen.getByRole('button', { name: 'Boule 1 · 9.8 cm' })).toBeOnTheScreen();
   });
 
   it('restores a removed boule on undo', async () => {
     await openCapture();
-    await press('Adjust');
+    await pressButton('Adjust');
     selectCircle('Boule 1 · 10.0 cm');
-    await press('Remove');
+    await pressButton('Remove');
     expect(screen.getByRole('button', { name: 'Boule 1 · 12.0 cm' })).toBeOnTheScreen();
 
-    await press('Undo the last change');
+    await pressButton('Undo the last change');
 
     expect(screen.getByRole('button', { name: 'Boule 1 · 10.0 cm' })).toBeOnTheScreen();
   });
 
   it('refuses a thirteenth boule', async () => {
     await openCapture(createScene(Array(12).fill(300)));
-    await press('Adjust');
+    await pressButton('Adjust');
 
-    await press('Add boule');
+    await pressButton('Add boule');
 
     expect(screen.getByText(/12 boules at most/)).toBeOnTheScreen();
   });
 
   it('goes back to the result, not to the camera', async () => {
     await openCapture();
-    await press('Adjust');
+    await pressButton('Adjust');
 
-    await press('Back');
+    await pressButton('Back');
 
     expect(screen.getByRole('heading', { name: 'Result' })).toBeOnTheScreen();
   });
 });
 
 describe('on leaving', () => {
-  it('deletes the unsaved photo, with no question when nothing was edited', async () => {
+  it('deletes the unsaved photo, without confirmation when nothing was edited', async () => {
     await openCapture();
 
-    await press('Back');
+    await pressButton('Back');
 
     await waitFor(() => expect(files.deletedTemporaryUris).toEqual([CAPTURE.photoUri]));
   });
@@ -177,9 +175,9 @@ describe('on leaving', () => {
   ])('asks about an edit and follows "$choice"', async ({ choice, expected }) => {
     await openCapture();
     await assignTeams('A');
-    await press('Back');
+    await pressButton('Back');
 
-    await press(choice);
+    await pressButton(choice);
 
     expect({
       routeName: navigationRef.getCurrentRoute().name,
@@ -191,9 +189,9 @@ describe('on leaving', () => {
     files.remainingWriteCount = 0;
     await openCapture();
     await assignTeams('A');
-    await press('Back');
+    await pressButton('Back');
 
-    await press('Save and leave');
+    await pressButton('Save and leave');
 
     expect(screen.getByText(/Not saved/)).toBeOnTheScreen();
     expect(navigationRef.getCurrentRoute().name).toBe('MeasureResult');
@@ -204,11 +202,11 @@ describe('for a match', () => {
   beforeEach(async () => {
     await openCapture(undefined, { matchContext: MATCH_CONTEXT });
     await assignTeams('BBA');
-    await press('Add this end');
+    await pressButton('Add this end');
   });
 
   it('saves, then returns the measured end', async () => {
-    await press('Add 2 points to team B');
+    await pressButton('Add 2 points to team B');
 
     const [measurementId] = await listMeasurementIds();
     expect(navigationRef.getCurrentRoute()).toMatchObject({
@@ -218,19 +216,19 @@ describe('for a match', () => {
   });
 
   it('returns the team and points that the user chose instead', async () => {
-    await press('Team A: Léa, Tom', 'radio');
-    await press('3', 'radio');
-    await press('Add 3 points to team A');
+    await pressControl('radio', 'Team A: Léa, Tom');
+    await pressControl('radio', '3');
+    await pressButton('Add 3 points to team A');
 
     expect(navigationRef.getCurrentRoute().params.measuredEnd).toMatchObject({ team: 'A', points: 3 });
   });
 
   it('adds the end without its photo on a second press when the disk is full', async () => {
     files.remainingWriteCount = 0;
-    await press('Add 2 points to team B');
+    await pressButton('Add 2 points to team B');
     expect(screen.getByText(/The photo couldn’t be saved/)).toBeOnTheScreen();
 
-    await press('Add 2 points to team B');
+    await pressButton('Add 2 points to team B');
 
     expect(navigationRef.getCurrentRoute().params.measuredEnd).toMatchObject({ team: 'B', points: 2 });
   });

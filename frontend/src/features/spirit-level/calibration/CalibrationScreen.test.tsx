@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { renderCamera } from '@test/renderCamera';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { READING_DURATION_MS } from './calibrationSession';
 import { loadCalibration, saveCalibration } from './calibrationStorage';
+import { pressButton } from '@test/interactions';
 
 // 10 Hz keeps the sequences short.
 const ON_TABLE = { degrees: 1, offsetG: [0.035, 0], durationMs: READING_DURATION_MS + 300, rateHz: 10 };
@@ -14,29 +15,25 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-function press(name: string) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
-
 async function openCalibration() {
   const view = await renderCamera();
-  await press('Calibrate the level');
+  await pressButton('Calibrate the level');
   return view;
 }
 
 async function takeFirstReading(accelerometer) {
-  await press('Take the first reading');
+  await pressButton('Take the first reading');
   await accelerometer.play(ON_TABLE, { tremor: 'shaking', durationMs: 300 });
 }
 
 async function takeSecondReading(accelerometer) {
-  await press('Take the second reading');
+  await pressButton('Take the second reading');
   await accelerometer.play({ ...ON_TABLE, highSideDegrees: 180 });
 }
 
 it('stores the offset after two readings and shows it', async () => {
   const { accelerometer } = await openCalibration();
-  await press('Start');
+  await pressButton('Start');
 
   await takeFirstReading(accelerometer);
   await takeSecondReading(accelerometer);
@@ -51,7 +48,7 @@ it('stores the offset after two readings and shows it', async () => {
 it('keeps the stored calibration when a new one is abandoned', async () => {
   await saveCalibration(STORED_CALIBRATION);
   const { accelerometer, goBack } = await openCalibration();
-  await press('Calibrate again');
+  await pressButton('Calibrate again');
 
   await takeFirstReading(accelerometer);
   await goBack();
@@ -61,19 +58,19 @@ it('keeps the stored calibration when a new one is abandoned', async () => {
 
 it('saves on retry, without new readings, after a storage failure', async () => {
   const { accelerometer } = await openCalibration();
-  await press('Start');
+  await pressButton('Start');
   await takeFirstReading(accelerometer);
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('SQLITE_FULL'));
   await takeSecondReading(accelerometer);
 
-  await press('Try again');
+  await pressButton('Try again');
 
   expect(screen.getByText('Your level is tuned')).toBeOnTheScreen();
 });
 
 it('returns to the first reading after the app was in the background', async () => {
   const { accelerometer, setAppState } = await openCalibration();
-  await press('Start');
+  await pressButton('Start');
   await takeFirstReading(accelerometer);
 
   await setAppState('background');
@@ -86,7 +83,7 @@ it('deletes the calibration on Reset', async () => {
   await saveCalibration(STORED_CALIBRATION);
   await openCalibration();
 
-  await press('Reset');
+  await pressButton('Reset');
 
   expect(await loadCalibration()).toBeNull();
 });
@@ -94,16 +91,16 @@ it('deletes the calibration on Reset', async () => {
 it('restores the calibration on Undo', async () => {
   await saveCalibration(STORED_CALIBRATION);
   await openCalibration();
-  await press('Reset');
+  await pressButton('Reset');
 
-  await press('Undo');
+  await pressButton('Undo');
 
   expect(await loadCalibration()).toEqual(STORED_CALIBRATION);
 });
 
 it('explains that there is no sensor', async () => {
   await openCalibration();
-  await press('Start');
+  await pressButton('Start');
 
   await act(() => jest.advanceTimersByTimeAsync(2000));
 
