@@ -32,6 +32,16 @@ def jitter_color(rng: Random, image: ByteArray) -> ByteArray:
     return np.asarray(cv2.transform(image, matrix * balance))
 
 
+def jitter_processing(rng: Random, image: ByteArray) -> ByteArray:
+    """Imitate strong in-camera processing: crushed shadows, then sharpening or smoothing."""
+    black_level, gamma = rng.uniform(0, 0.18), rng.lognormvariate(0, 0.2)
+    levels = np.clip((np.linspace(0, 1, 256) - black_level) / (1 - black_level), 0, 1) ** gamma
+    image = cv2.LUT(image, (levels * 255).astype(np.uint8))
+    amount = rng.uniform(-0.7, 1.3)
+    blurred = cv2.GaussianBlur(image, (0, 0), sigmaX=rng.uniform(0.5, 2), sigmaY=rng.uniform(0.5, 2))
+    return np.asarray(cv2.addWeighted(image, 1 + amount, blurred, -amount, 0))
+
+
 def pad_side(rng: Random, image: ByteArray, width_px: int) -> tuple[int, int, int, int]:
     """Fill one side of `image` as a photo's edge would; return the remaining left, top, right, bottom."""
     size_px, side = len(image), rng.randrange(4)

@@ -7,7 +7,14 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from boule_detector.augmentation import jitter_color, pad_side, sample_axis_symmetry, stack_images, warp_image
+from boule_detector.augmentation import (
+    jitter_color,
+    jitter_processing,
+    pad_side,
+    sample_axis_symmetry,
+    stack_images,
+    warp_image,
+)
 from boule_detector.networks import CROP_EXTENT, CROP_SIZE
 from boule_detector.rendering.camera import Circle
 from boule_detector.rendering.vectors import ByteArray, FloatArray
@@ -57,6 +64,8 @@ def augment_crop(rng: Random, crop: Sample) -> tuple[ByteArray, tuple[float, flo
     window = jitter_color(
         rng, warp_image(image, linear, CROP_SIZE / 2 - linear @ (query.x, query.y), CROP_SIZE)
     )
+    if rng.random() < 0.35:
+        window = jitter_processing(rng, window)
     if rng.random() < 0.1:
         pad_side(rng, window, rng.randint(1, CROP_SIZE // 2 - 2))
     return window, build_target(crop.labels, query, symmetry)

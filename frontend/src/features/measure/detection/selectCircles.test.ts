@@ -48,16 +48,13 @@ it('marks the jack as uncertain when it has an equally likely rival', () => {
 });
 
 it('marks a boule on which both networks are doubtful as uncertain', () => {
-  const { boules } = selectCircles([
-    ...BOULES,
-    createBoule(500, { bouleProbability: 0.8, score: 0.6, errorRatio: 0.025 }),
-  ]);
+  const { boules } = selectCircles([...BOULES, createBoule(500, { bouleProbability: 0.8, score: 0.6 })]);
 
   expect(boules.filter((boule) => boule.isUncertain)).toMatchObject([{ x: 500 }]);
 });
 
-it('rejects a shadow with a low heatmap score and an imprecise outline', () => {
-  const shadow = createBoule(500, { bouleProbability: 0.7, score: 0.3, errorRatio: 0.06 });
+it('rejects a shadow with a low heatmap score', () => {
+  const shadow = createBoule(500, { bouleProbability: 0.6, score: 0.25 });
 
   expect(selectCircles([...BOULES, shadow]).boules).toHaveLength(2);
 });

@@ -2,9 +2,9 @@ import { BOULE_DIAMETER_MM, JACK_DIAMETER_MM, MAX_BOULE_COUNT } from '../geometr
 import { computeCenterGap, computeSphereProbability } from './candidates';
 import type { Candidate, DetectedCircle, Detection } from './types';
 
-const MIN_REFERENCE_PROBABILITY = 0.8;
 const MIN_BOULE_PROBABILITY = 0.5;
-const MIN_JACK_PROBABILITY = 0.5;
+/** Low, because a photo nearly always has a jack, and a doubtful one is shown for checking. */
+const MIN_JACK_PROBABILITY = 0.3;
 const MIN_CERTAIN_PROBABILITY = 0.9;
 
 /** Standard deviations of the logarithm of a radius about its expected value. */
@@ -18,20 +18,19 @@ const BACKGROUND_SIZE_LIKELIHOOD = 0.4;
 const MIN_SIZE_LIKELIHOOD = 0.002;
 
 /** A logistic regression, fitted on rendered validation photos. */
-const EVIDENCE_WEIGHTS = { refinerLogit: 0.7, locatorLogit: 1.5, logErrorRatio: -2, bias: -9.5 };
+const EVIDENCE_WEIGHTS = { refinerLogit: 1.2, locatorLogit: 0.9, bias: -2 };
 
 function computeLogit(probability: number): number {
   const clamped = Math.min(0.9999, Math.max(0.0001, probability));
   return Math.log(clamped / (1 - clamped));
 }
 
-/** Rescales the probabilities: a true sphere also has a high heatmap score and a precise outline. */
+/** Rescales the probabilities: a true sphere also has a high heatmap score. */
 function combineEvidence(candidate: Candidate): Candidate {
   const sphereProbability = computeSphereProbability(candidate);
   const logit =
     EVIDENCE_WEIGHTS.refinerLogit * computeLogit(sphereProbability) +
     EVIDENCE_WEIGHTS.locatorLogit * computeLogit(candidate.score) +
-    EVIDENCE_WEIGHTS.logErrorRatio * Math.log(candidate.errorRatio) +
     EVIDENCE_WEIGHTS.bias;
   const factor = 1 / (1 + Math.exp(-logit)) / sphereProbability;
   return {
@@ -54,7 +53,7 @@ function computeSizeLikelihood(
     const gapInRadii = computeCenterGap(candidate, reference) / reference.r;
     const perspectiveDeviation = Math.min(MAX_PERSPECTIVE_DEVIATION, DEVIATION_PER_RADIUS * gapInRadii);
     const deviation = Math.hypot(baseDeviation, perspectiveDeviation);
-    const weight = 1 / (2 + gapInRadii);
+    const weight = reference.bouleProbability / (2 + gapInRadii);
     weightedSum +=
       weight * Math.exp(-0.5 * (Math.log(candidate.r / (sizeRatio * reference.r)) / deviation) ** 2);
     totalWeight += weight;
@@ -65,7 +64,7 @@ function computeSizeLikelihood(
 /** Updates the candidate's probabilities with what the sizes of the other boules imply. */
 function applySizeEvidence(candidate: Candidate, candidates: readonly Candidate[]): Candidate {
   const references = candidates.filter(
-    (other) => other !== candidate && other.bouleProbability >= MIN_REFERENCE_PROBABILITY,
+    (other) => other !== candidate && other.bouleProbability >= MIN_BOULE_PROBABILITY,
   );
   if (references.length === 0) return candidate;
   const jackSizeRatio = JACK_DIAMETER_MM / BOULE_DIAMETER_MM;
@@ -109,5 +108,8 @@ export function selectCircles(candidates: readonly Candidate[]): Pick<Detection,
     .sort((a, b) => b.bouleProbability - a.bouleProbability)
     .slice(0, MAX_BOULE_COUNT)
     .map((candidate) => toDetectedCircle(candidate, candidate.bouleProbability));
-  return { jack: selectJack(weighed), boules };
+  return {
+    jack: selectJack(weighed.filter((candidate) => candidate.bouleProbability <= MIN_BOULE_PROBABILITY)),
+    boules,
+  };
 }
