@@ -8,7 +8,7 @@ import torch
 from torch import Tensor
 
 from boule_detector.networks import PADDING_VALUE
-from boule_detector.rendering.vectors import ByteArray, FloatArray
+from boule_detector.rendering.arrays import ByteArray, FloatArray
 
 
 def sample_axis_symmetry(rng: Random) -> FloatArray:

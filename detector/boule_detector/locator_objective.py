@@ -10,7 +10,7 @@ from torch.nn import functional
 
 from boule_detector.augmentation import jitter_color, pad_side, sample_axis_symmetry, stack_images, warp_image
 from boule_detector.networks import LOCATOR_REFERENCE_RADIUS_PX, LOCATOR_STRIDE
-from boule_detector.rendering.vectors import ByteArray, FloatArray
+from boule_detector.rendering.arrays import ByteArray, FloatArray
 from boule_detector.samples import Sample, decode_image
 
 BATCH_SIZE = 12

@@ -8,7 +8,7 @@ from torch import Tensor, nn
 
 from boule_detector.augmentation import jitter_color, pad_side, sample_axis_symmetry, stack_images, warp_image
 from boule_detector.networks import CROP_EXTENT, CROP_SIZE
-from boule_detector.rendering.vectors import ByteArray
+from boule_detector.rendering.arrays import ByteArray
 from boule_detector.samples import STORED_OUTLINE_EXTENT, Sample, decode_image
 
 BATCH_SIZE = 48

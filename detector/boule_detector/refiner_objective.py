@@ -16,8 +16,8 @@ from boule_detector.augmentation import (
     warp_image,
 )
 from boule_detector.networks import CROP_EXTENT, CROP_SIZE
+from boule_detector.rendering.arrays import ByteArray, FloatArray
 from boule_detector.rendering.camera import Circle
-from boule_detector.rendering.vectors import ByteArray, FloatArray
 from boule_detector.samples import BACKGROUND_CLASS, STORED_CROP_EXTENT, Sample, decode_image
 
 BATCH_SIZE = 48

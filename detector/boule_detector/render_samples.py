@@ -11,6 +11,7 @@ import torch
 
 from boule_detector.hard_negatives import find_false_proposals
 from boule_detector.networks import Locator
+from boule_detector.rendering.arrays import ONE, FloatArray, to_vector
 from boule_detector.rendering.camera import (
     Camera,
     Circle,
@@ -24,7 +25,6 @@ from boule_detector.rendering.scene import Scene, SceneSettings, sample_scene
 from boule_detector.rendering.sensor import develop_jpeg
 from boule_detector.rendering.textures import TextureLibrary, load_texture_library
 from boule_detector.rendering.tracer import trace_image
-from boule_detector.rendering.vectors import ONE, FloatArray, to_vector
 from boule_detector.samples import BOULE_CLASS, JACK_CLASS, STORED_CROP_EXTENT, TILE_SIZE, Sample, write_shard
 
 SCENES_PER_SHARD = 500

@@ -7,7 +7,7 @@ from typing import Literal, NamedTuple
 import cv2
 import numpy as np
 
-from boule_detector.rendering.vectors import ByteArray, FloatArray
+from boule_detector.rendering.arrays import ByteArray, FloatArray
 
 SampleKind = Literal["tiles", "crops", "outlines"]
 

@@ -4,6 +4,7 @@ from random import Random
 import numpy as np
 import pytest
 
+from boule_detector.rendering.arrays import ZERO
 from boule_detector.rendering.camera import Camera, compute_camera_rotation, project_sphere, zoom_camera
 from boule_detector.rendering.filters import generate_noise
 from boule_detector.rendering.primitives import Material, Primitive, pack_primitives
@@ -17,7 +18,6 @@ from boule_detector.rendering.textures import (
     generate_sky,
 )
 from boule_detector.rendering.tracer import trace_image
-from boule_detector.rendering.vectors import ZERO
 
 SETTINGS = SceneSettings(boule_count=12, jack_count=1, extent_mm=200.0, view_azimuth=0.0, view_tilt=0.2)
 

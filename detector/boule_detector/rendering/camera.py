@@ -5,8 +5,8 @@ from typing import NamedTuple
 
 import numpy as np
 
+from boule_detector.rendering.arrays import FloatArray, Vector, to_vector
 from boule_detector.rendering.sampling import compute_rotation
-from boule_detector.rendering.vectors import FloatArray, Vector, to_vector
 
 
 class Circle(NamedTuple):

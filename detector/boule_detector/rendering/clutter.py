@@ -3,6 +3,7 @@
 import math
 from random import Random
 
+from boule_detector.rendering.arrays import ONE, Vector
 from boule_detector.rendering.materials import sample_clutter_material, sample_stone_material
 from boule_detector.rendering.primitives import Material, Primitive
 from boule_detector.rendering.sampling import (
@@ -11,7 +12,6 @@ from boule_detector.rendering.sampling import (
     sample_log_uniform,
     sample_rotation,
 )
-from boule_detector.rendering.vectors import ONE, Vector
 
 BOX_CLIP = (0.57, 0.57, 0.57)
 RING_SEGMENT_COUNT = 24

@@ -3,19 +3,9 @@
 import math
 from typing import NamedTuple
 
+from boule_detector.rendering.arrays import ByteArray, FloatArray, Vector
 from boule_detector.rendering.textures import MIP_LEVEL_COUNT, MIP_OFFSETS, NOISE_SIZE, SKY_SIZE, TEXTURE_SIZE
-from boule_detector.rendering.vectors import (
-    ByteArray,
-    FloatArray,
-    Vector,
-    add_scaled,
-    compile_kernel,
-    dot,
-    mix,
-    multiply,
-    saturate,
-    scale,
-)
+from boule_detector.rendering.vectors import add_scaled, compile_kernel, dot, mix, multiply, saturate, scale
 
 
 class GroundLayer(NamedTuple):

@@ -3,7 +3,7 @@
 import cv2
 import numpy as np
 
-from boule_detector.rendering.vectors import FloatArray
+from boule_detector.rendering.arrays import FloatArray
 
 
 def blur_image(image: FloatArray, sigma: float) -> FloatArray:

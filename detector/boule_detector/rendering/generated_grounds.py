@@ -7,9 +7,9 @@ from typing import Literal
 import cv2
 import numpy as np
 
+from boule_detector.rendering.arrays import ByteArray, FloatArray, IndexArray
 from boule_detector.rendering.filters import blur_image, generate_noise
 from boule_detector.rendering.sampling import sample_color, sample_log_uniform
-from boule_detector.rendering.vectors import ByteArray, FloatArray, IndexArray
 
 GroundKind = Literal["gravel", "pebbles", "grass"]
 BLADE_COUNT = 25_000

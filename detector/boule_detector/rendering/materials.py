@@ -2,9 +2,9 @@
 
 from random import Random
 
+from boule_detector.rendering.arrays import ZERO, Vector
 from boule_detector.rendering.primitives import Material
 from boule_detector.rendering.sampling import sample_color, sample_log_uniform, sample_tint
-from boule_detector.rendering.vectors import ZERO, Vector
 
 BOULE_FINISH_WEIGHTS = {
     "chrome": 34,

@@ -9,12 +9,8 @@ from typing import NamedTuple
 import numpy as np
 from numpy.typing import NDArray
 
+from boule_detector.rendering.arrays import ONE, ZERO, FloatArray, IndexArray, Vector
 from boule_detector.rendering.vectors import (
-    ONE,
-    ZERO,
-    FloatArray,
-    IndexArray,
-    Vector,
     add_scaled,
     compile_kernel,
     dot,

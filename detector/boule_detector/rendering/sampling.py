@@ -6,7 +6,7 @@ from random import Random
 
 import numpy as np
 
-from boule_detector.rendering.vectors import FloatArray, Vector
+from boule_detector.rendering.arrays import FloatArray, Vector
 
 
 def sample_log_uniform(rng: Random, low: float, high: float) -> float:

@@ -5,13 +5,13 @@ from random import Random
 from typing import NamedTuple
 
 from boule_detector.rendering import clutter
+from boule_detector.rendering.arrays import Vector
 from boule_detector.rendering.materials import sample_boule_material, sample_jack_material
 from boule_detector.rendering.primitives import Material, Primitive, pack_primitives
 from boule_detector.rendering.sampling import sample_color, sample_log_uniform, sample_rotation
 from boule_detector.rendering.shading import World
 from boule_detector.rendering.surroundings import sample_ground_surface, sample_lighting
 from boule_detector.rendering.textures import TextureLibrary
-from boule_detector.rendering.vectors import Vector
 
 JACK_RADIUS_MM = 15.0
 BOULE_RADIUS_RANGE_MM = (35.5, 38.0)

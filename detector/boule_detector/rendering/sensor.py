@@ -5,9 +5,9 @@ from random import Random
 import cv2
 import numpy as np
 
+from boule_detector.rendering.arrays import FloatArray
 from boule_detector.rendering.filters import blur_image
 from boule_detector.rendering.sampling import sample_log_uniform
-from boule_detector.rendering.vectors import FloatArray
 
 
 def apply_tone_curve(rng: Random, radiance: FloatArray) -> FloatArray:

@@ -5,6 +5,7 @@ from typing import NamedTuple
 
 import numpy as np
 
+from boule_detector.rendering.arrays import ONE, ZERO, FloatArray, IndexArray, Vector
 from boule_detector.rendering.environment import (
     Ground,
     Lighting,
@@ -20,11 +21,6 @@ from boule_detector.rendering.primitives import (
     find_nearest_hit,
 )
 from boule_detector.rendering.vectors import (
-    ONE,
-    ZERO,
-    FloatArray,
-    IndexArray,
-    Vector,
     add,
     add_scaled,
     compile_kernel,

@@ -5,10 +5,10 @@ from random import Random
 
 import numpy as np
 
+from boule_detector.rendering.arrays import ByteArray, FloatArray, to_vector
 from boule_detector.rendering.environment import Ground, GroundLayer, Lighting
 from boule_detector.rendering.sampling import compute_direction, sample_color, sample_log_uniform, sample_tint
 from boule_detector.rendering.textures import TEXTURE_SIZE, TextureLibrary
-from boule_detector.rendering.vectors import ByteArray, FloatArray, to_vector
 
 NO_CANOPY_BIAS = 10.0
 

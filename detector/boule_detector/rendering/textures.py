@@ -9,10 +9,10 @@ import cv2
 import numpy as np
 from numpy.typing import NDArray
 
+from boule_detector.rendering.arrays import ByteArray, FloatArray
 from boule_detector.rendering.filters import blur_image, generate_noise
 from boule_detector.rendering.generated_grounds import GroundKind, generate_ground
 from boule_detector.rendering.sampling import sample_color
-from boule_detector.rendering.vectors import ByteArray, FloatArray
 
 TEXTURE_SIZE = 1024
 MIP_LEVEL_COUNT = 8

@@ -4,15 +4,12 @@ import math
 
 import numpy as np
 
+from boule_detector.rendering.arrays import ZERO, FloatArray, IndexArray, Vector
 from boule_detector.rendering.camera import Camera
 from boule_detector.rendering.environment import sample_sky
 from boule_detector.rendering.primitives import NO_HIT, find_nearest_hit, is_near_ray
 from boule_detector.rendering.shading import World, shade_ground, shade_primitive
 from boule_detector.rendering.vectors import (
-    ZERO,
-    FloatArray,
-    IndexArray,
-    Vector,
     add_scaled,
     compile_kernel,
     dot,

@@ -5,17 +5,10 @@ from collections.abc import Callable
 from typing import TypeVar, cast
 
 import numba
-import numpy as np
-from numpy.typing import NDArray
 
-Vector = tuple[float, float, float]
-FloatArray = NDArray[np.floating]
-ByteArray = NDArray[np.uint8]
-IndexArray = NDArray[np.int32]
+from boule_detector.rendering.arrays import FloatArray, Vector
+
 Kernel = TypeVar("Kernel", bound=Callable[..., object])
-
-ZERO: Vector = (0.0, 0.0, 0.0)
-ONE: Vector = (1.0, 1.0, 1.0)
 
 
 def compile_kernel(function: Kernel) -> Kernel:
@@ -23,10 +16,6 @@ def compile_kernel(function: Kernel) -> Kernel:
     return cast(
         Kernel, numba.njit(fastmath=True, error_model="numpy", forceinline=True, _nrt=False)(function)
     )
-
-
-def to_vector(values: FloatArray) -> Vector:
-    return (float(values[0]), float(values[1]), float(values[2]))
 
 
 @compile_kernel
