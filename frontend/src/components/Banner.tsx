@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
 
 interface BannerProps {
   message: string;
@@ -21,13 +22,15 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { className, color } = TONES[tone];
+  const isNarrow = useIsNarrowFrame();
+  const hasIcon = !isNarrow || !action;
   useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role="alert"
       className={clsx('min-h-11 flex-row items-center gap-2.5 rounded-control px-3', className)}
     >
-      <Icon name={icon} color={color} />
+      {hasIcon && <Icon name={icon} color={color} />}
       <Text variant="captionStrong" color={color} className="flex-1 py-2">
         {message}
       </Text>

@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
+
 import type { Mood } from './illustrations/Mascot';
 import { Vignette } from './illustrations/Vignette';
 import { Text } from './Text';
@@ -13,10 +15,11 @@ interface EmptyStateProps extends PropsWithChildren {
 
 /** An empty or failed list. `children` are its actions. */
 export function EmptyState({ title, message, mood = 'happy', children }: EmptyStateProps): ReactElement {
+  const isNarrow = useIsNarrowFrame();
   return (
     <View className="grow items-center justify-center gap-2 px-2 py-4">
       <Vignette mood={mood} />
-      <Text variant="title" role="heading" className="mt-2 text-center">
+      <Text variant={isNarrow ? 'subtitle' : 'title'} role="heading" className="mt-2 text-center">
         {title}
       </Text>
       <Text color="textMuted" className="text-center">

@@ -2,6 +2,8 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
+
 import type { Mood } from './illustrations/Mascot';
 import { VillageSquare } from './illustrations/VillageSquare';
 import { useBottomPaddingPt } from './Screen';
@@ -31,6 +33,7 @@ export function IllustratedScreen({
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const bottomPaddingPt = useBottomPaddingPt();
+  const isNarrow = useIsNarrowFrame();
   const illustrationHeightPt = Math.max(
     Math.min(frame.height * ILLUSTRATION_HEIGHT_RATIO, frame.height - MIN_CONTENT_HEIGHT_PT),
     MIN_ILLUSTRATION_HEIGHT_PT,
@@ -40,10 +43,10 @@ export function IllustratedScreen({
       <ScrollView bounces={false} contentContainerStyle={{ paddingBottom: bottomPaddingPt }}>
         <VillageSquare mood={mood} height={illustrationHeightPt} />
         <View className="gap-2.5 px-6 pt-6">
-          <Text variant="display" role="heading" className="text-center">
+          <Text variant={isNarrow ? 'title' : 'display'} role="heading" className="text-center">
             {title}
           </Text>
-          <Text variant="large" color="textMuted" className="text-center">
+          <Text variant={isNarrow ? 'body' : 'large'} color="textMuted" className="text-center">
             {message}
           </Text>
           <View className="mt-3 gap-2.5">{children}</View>

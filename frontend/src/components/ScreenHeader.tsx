@@ -3,6 +3,8 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
+
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -20,10 +22,11 @@ export function BackButton({ icon = 'chevron-left' }: { icon?: 'chevron-left' | 
 
 /** The header of a stack screen. `children` are its trailing actions. */
 export function ScreenHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+  const isNarrow = useIsNarrowFrame();
   return (
     <View className="flex-row items-center gap-3 px-4 py-2">
       <BackButton />
-      <Text variant="title" role="heading" numberOfLines={2} className="flex-1">
+      <Text variant={isNarrow ? 'subtitle' : 'title'} role="heading" numberOfLines={2} className="flex-1">
         {title}
       </Text>
       {children}

@@ -2,6 +2,8 @@ import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -30,6 +32,7 @@ export function SegmentedControl<Value extends string | number>({
   isIconOnly = false,
   canWrap = false,
 }: SegmentedControlProps<Value>): ReactElement {
+  const isNarrow = useIsNarrowFrame();
   return (
     <View
       role="radiogroup"
@@ -54,7 +57,11 @@ export function SegmentedControl<Value extends string | number>({
           >
             {option.icon && <Icon name={option.icon} color={color} />}
             {!isIconOnly && (
-              <Text variant="bodyStrong" color={color} className="shrink text-center">
+              <Text
+                variant={canWrap && isNarrow ? 'captionStrong' : 'bodyStrong'}
+                color={color}
+                className="shrink text-center"
+              >
                 {option.label}
               </Text>
             )}

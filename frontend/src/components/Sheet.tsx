@@ -12,6 +12,7 @@ import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, GUTTER_PT } from '@/constants/theme';
+import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
 
 import { IconButton } from './IconButton';
 import { useOpenSheetRegistration } from './SheetProvider';
@@ -41,6 +42,7 @@ function OpenSheet({
 }: Omit<SheetProps, 'isOpen'>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowFrame();
   const modalRef = useRef<BottomSheetModal>(null);
 
   useOpenSheetRegistration();
@@ -89,7 +91,7 @@ function OpenSheet({
           style={{ paddingBottom: Math.max(insets.bottom, GUTTER_PT) }}
         >
           <View className="flex-row items-center gap-3">
-            <Text variant="title" role="heading" className="flex-1">
+            <Text variant={isNarrow ? 'subtitle' : 'title'} role="heading" className="flex-1">
               {title}
             </Text>
             <IconButton icon="x" accessibilityLabel={t('common.close')} onPress={onClose} />

@@ -13,6 +13,7 @@ import { Text } from '@/components/Text';
 import { useToast } from '@/context/ToastContext';
 import { DateTile } from '@/features/schedule/DateTile';
 import { useDescribeStart } from '@/features/schedule/useDescribeStart';
+import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
 
 import { AnswerButtons } from './AnswerButtons';
 
@@ -20,6 +21,7 @@ export function InvitationCard({ invitation }: { invitation: Schemas['Invitation
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
+  const isNarrow = useIsNarrowFrame();
   const mutation = useAnswerInvitation(invitation.id);
   const { game } = invitation;
   const start = useDescribeStart()(game);
@@ -45,7 +47,9 @@ export function InvitationCard({ invitation }: { invitation: Schemas['Invitation
       >
         <DateTile start={start} />
         <View className="flex-1 gap-0.5">
-          <Text variant="label">{game.field.name}</Text>
+          <Text variant="label" numberOfLines={3}>
+            {game.field.name}
+          </Text>
           <View className="flex-row flex-wrap items-center gap-x-2">
             <LevelDots level={game.level} />
             <Text variant="captionStrong" color={isFull ? 'textMuted' : 'success'}>
@@ -53,7 +57,7 @@ export function InvitationCard({ invitation }: { invitation: Schemas['Invitation
             </Text>
           </View>
         </View>
-        <Icon name="chevron-right" color="textMuted" />
+        {!isNarrow && <Icon name="chevron-right" color="textMuted" />}
       </Pressable>
       <AnswerButtons
         subject={game.field.name}

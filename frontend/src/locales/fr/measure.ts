@@ -16,7 +16,7 @@ export const measure: typeof english = {
   retake: 'Reprendre une photo',
   saveSucceeded: 'Enregistré sur ce téléphone',
   saveFailed: 'Non enregistré. Libérez de la place sur votre téléphone, puis réessayez.',
-  photoLost: 'La photo n’est plus sur ce téléphone. ',
+  photoLost: 'La photo n’est plus sur ce téléphone.',
   analysing: { title: 'Mesure en cours…', message: 'Je cherche le cochonnet et les boules' },
   verdict: {
     closest: 'La boule 1 a le point',
@@ -33,7 +33,7 @@ export const measure: typeof english = {
   caveats: {
     approximate: 'Approximatif : l’inclinaison du téléphone est inconnue.',
     doubtfulPoint: 'Les points « +1 ? » sont très serrés : sortez le mètre.',
-    tape: 'C’est serré : le mètre tranchera.',
+    tape: 'Serré : sortez le mètre.',
   },
   check: {
     jack: 'Vérifiez le cochonnet',
@@ -77,7 +77,7 @@ export const measure: typeof english = {
     discard: 'Quitter sans enregistrer',
   },
   end: {
-    add: 'Ajouter la mène',
+    add: 'Marquer',
     title: 'Qui marque ?',
     team: 'Équipe {{team}} : {{names}}',
     points: 'Points',

@@ -20,7 +20,7 @@ export const teams: typeof english = {
       'Il faut {{required}} joueurs en triplette, vous en avez {{present}}. Changez de formation ou ajoutez un invité.',
   },
   drawTeams: 'Tirer les équipes',
-  redraw: 'Tirage',
+  redraw: 'Mélanger',
   noOtherDraw: 'Aucun autre tirage n’est aussi équilibré. Échangez des joueurs pour varier.',
   start_one: 'Commencer',
   start_other: 'Lancer {{count}} matchs',

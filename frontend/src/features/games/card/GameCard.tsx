@@ -14,6 +14,7 @@ import { formatDistanceKm } from '@/utils/formatDistanceKm';
 
 import { getReservedCount, getSpotsColor } from '../gameStatus';
 import { useDescribeStart } from '@/features/schedule/useDescribeStart';
+import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
 import { AvatarStack } from './AvatarStack';
 import { GameHeading } from './GameHeading';
 
@@ -34,6 +35,7 @@ export const GameCard = memo(function GameCard({
 }: GameCardProps): ReactElement {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowFrame();
   const start = useDescribeStart()(game);
   const { viewerRelation, spotsLeft } = game;
   const hasSpot = viewerRelation === 'organizer' || viewerRelation === 'participant';
@@ -62,7 +64,11 @@ export const GameCard = memo(function GameCard({
       <View pointerEvents="box-none" className="min-h-11 flex-row items-center gap-2">
         <View aria-hidden pointerEvents="none" className="flex-1 flex-row flex-wrap items-center gap-x-2">
           <AvatarStack playerCount={getReservedCount(game)} names={game.playerNames} />
-          <Text variant="bodyStrong" color={getSpotsColor(spotsLeft)} className="shrink">
+          <Text
+            variant={isNarrow ? 'captionStrong' : 'bodyStrong'}
+            color={getSpotsColor(spotsLeft)}
+            className="shrink"
+          >
             {spots}
           </Text>
         </View>

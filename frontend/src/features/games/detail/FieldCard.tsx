@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -13,10 +14,12 @@ import { computeDistanceKm } from '@/utils/distance';
 import { MiniMap } from '@/features/map/MiniMap';
 
 import { useOpenDirections } from '@/features/courts/useOpenDirections';
+import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
 
 export function FieldCard({ field }: { field: Schemas['Field'] }): ReactElement {
   const { t, i18n } = useTranslation();
   const openDirections = useOpenDirections();
+  const isNarrow = useIsNarrowFrame();
   const { position } = usePosition();
   const distance = position && formatDistanceKm(computeDistanceKm(position, field), i18n.language);
   const positionNote = [distance, field.isApproximate && t('games.detail.approximate')]
@@ -26,9 +29,9 @@ export function FieldCard({ field }: { field: Schemas['Field'] }): ReactElement 
   return (
     <Card className="px-3 pt-3">
       <View className="flex-row items-center gap-3 pb-3">
-        <MiniMap position={field} className="size-[72px] rounded-small" />
+        <MiniMap position={field} className={clsx('rounded-small', isNarrow ? 'size-14' : 'size-[72px]')} />
         <View className="flex-1">
-          <Text variant="subtitle">{field.name}</Text>
+          <Text variant={isNarrow ? 'label' : 'subtitle'}>{field.name}</Text>
           <Text variant="caption" color="textMuted" selectable>
             {field.address}
           </Text>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { LevelDots } from '@/components/LevelDots';
 import { Text } from '@/components/Text';
+import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
 
 import { StatusBadge } from '../card/StatusBadge';
 import type { GameStatus } from '../gameStatus';
@@ -17,10 +18,11 @@ interface GameTitleProps {
 
 export function GameTitle({ game, title, status }: GameTitleProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowFrame();
   return (
     <View className="gap-0.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        <Text variant="display" role="heading" className="shrink">
+        <Text variant={isNarrow ? 'title' : 'display'} role="heading" className="shrink">
           {title}
         </Text>
         <View testID="game-status">

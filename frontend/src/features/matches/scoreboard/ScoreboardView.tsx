@@ -10,6 +10,7 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
 
 import { QueueStatus } from '../queue/QueueStatus';
 import { getScores, SIDES, type Side } from '../rules/scoring';
@@ -35,6 +36,7 @@ export function ScoreboardView({ game, match, matches, actions }: ScoreboardView
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const isNarrow = useIsNarrowFrame();
   const playerNames = usePlayerNames(game, match);
   const [endSides, setEndSides] = useState<readonly Side[] | null>(null);
   const [optionsSheet, setOptionsSheet] = useState<MatchOptionsSheet | null>(null);
@@ -70,12 +72,17 @@ export function ScoreboardView({ game, match, matches, actions }: ScoreboardView
     <View className="flex-row flex-wrap gap-2">
       <Button
         variant="secondary"
-        icon="ruler"
+        icon={isNarrow ? undefined : 'ruler'}
         label={t('matches.measure')}
         onPress={openCamera}
         className="grow"
       />
-      <Button icon="plus" label={t('matches.addEnd')} onPress={() => setEndSides(SIDES)} className="grow" />
+      <Button
+        icon={isNarrow ? undefined : 'plus'}
+        label={t('matches.addEnd')}
+        onPress={() => setEndSides(SIDES)}
+        className="grow"
+      />
     </View>
   );
 

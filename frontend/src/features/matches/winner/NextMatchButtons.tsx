@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/Button';
+import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
 
 import { TIEBREAKER_TARGET_SCORE } from '../rules/scoring';
 import type { MatchActions } from '../useMatchActions';
@@ -15,6 +16,7 @@ interface NextMatchButtonsProps {
 
 export function NextMatchButtons({ isSeriesTied, actions }: NextMatchButtonsProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowFrame();
   const rematch: ButtonProps = {
     icon: 'repeat',
     label: t('matches.winner.rematch'),
@@ -27,14 +29,14 @@ export function NextMatchButtons({ isSeriesTied, actions }: NextMatchButtonsProp
   };
   return (
     <>
-      <Button {...(isSeriesTied ? tiebreaker : rematch)} />
+      <Button {...(isSeriesTied ? tiebreaker : rematch)} size={isNarrow ? 'small' : 'large'} />
       <View className="flex-row gap-2">
         <Button
           {...(isSeriesTied ? rematch : tiebreaker)}
           icon={undefined}
           variant="secondary"
           size="small"
-          className="shrink grow"
+          className="grow"
         />
         <Button
           variant="secondary"

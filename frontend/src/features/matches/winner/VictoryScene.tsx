@@ -9,16 +9,19 @@ import { OUTLINE } from '@/components/illustrations/outline';
 import { VillageSquare } from '@/components/illustrations/VillageSquare';
 import { Text } from '@/components/Text';
 import { colors } from '@/constants/theme';
+import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
 
 import { Confetti } from './Confetti';
 
 const SCENE_HEIGHT_RATIO = 0.33;
+const NARROW_SCENE_HEIGHT_RATIO = 0.29;
 const CONFETTI_HEIGHT_RATIO = 0.72;
 
 /** The crowned mascot under confetti. */
 export function VictoryScene({ isFanny }: { isFanny: boolean }): ReactElement {
   const { t } = useTranslation();
-  const heightPt = useSafeAreaFrame().height * SCENE_HEIGHT_RATIO;
+  const isNarrow = useIsNarrowFrame();
+  const heightPt = useSafeAreaFrame().height * (isNarrow ? NARROW_SCENE_HEIGHT_RATIO : SCENE_HEIGHT_RATIO);
   return (
     <View className={clsx(isFanny && 'mb-6')}>
       <VillageSquare mood="delighted" height={heightPt}>

@@ -9,6 +9,7 @@ import { Button } from '@/components/Button';
 import { Screen, useBottomPaddingPt } from '@/components/Screen';
 import { BackButton } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
+import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
 
 import { QueueStatus } from '../queue/QueueStatus';
 import { getScores, isFanny, type Side } from '../rules/scoring';
@@ -35,6 +36,7 @@ export function WinnerView({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const bottomPaddingPt = useBottomPaddingPt();
+  const isNarrow = useIsNarrowFrame();
   const [isScrolled, setIsScrolled] = useState(false);
   const playerNames = usePlayerNames(game, match);
   const series = listSeries(matches, match.seriesId);
@@ -70,7 +72,7 @@ export function WinnerView({
           />
           <View className="gap-0.5">
             <Text
-              variant="display"
+              variant={isNarrow ? 'title' : 'display'}
               role="heading"
               color={SIDE_STYLES[winnerSide].color}
               className="text-center"
@@ -106,7 +108,7 @@ export function WinnerView({
           <Button
             variant="secondary"
             size="small"
-            icon="undo-2"
+            icon={isNarrow ? undefined : 'undo-2'}
             label={t('matches.ends.undo')}
             onPress={actions.undoLastEnd}
             className="shrink"

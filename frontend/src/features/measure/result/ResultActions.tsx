@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/Button';
 import { useToast } from '@/context/ToastContext';
+import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
 
 import type { CircleId } from '../scene/types';
-import { useIsNarrowFrame } from './useIsNarrowFrame';
 import type { MeasurementSaver } from './useSaveMeasurement';
 
 interface ResultActionsProps {
@@ -29,6 +29,7 @@ export function ResultActions({
   const navigation = useNavigation();
   const showToast = useToast();
   const isNarrow = useIsNarrowFrame();
+  const size = isNarrow ? 'small' : 'large';
 
   async function saveMeasurement(): Promise<void> {
     if (await saver.saveMeasurement()) showToast({ message: t('measure.saveSucceeded') });
@@ -50,10 +51,11 @@ export function ResultActions({
         label={t(circleToCheck === null ? 'measure.adjust' : 'measure.check.fix')}
         variant="secondary"
         icon={isNarrow ? undefined : 'move'}
+        size={size}
         onPress={onAdjust}
         className="grow"
       />
-      <Button {...getMainAction()} className="shrink grow" />
+      <Button {...getMainAction()} size={size} className="shrink grow" />
     </>
   );
 }

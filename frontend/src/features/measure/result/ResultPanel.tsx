@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
+import { HintedScrollView } from '@/components/HintedScrollView';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 
@@ -54,7 +55,7 @@ export function ResultPanel(props: ResultPanelProps): ReactElement {
       <View className="px-4 pb-1 pt-3.5">
         <VerdictSummary {...describeVerdict(t, result)} leading={loupe} />
       </View>
-      <ScrollView className="flex-1" contentContainerClassName="gap-1.5 px-4 pb-1" persistentScrollbar>
+      <HintedScrollView contentContainerClassName="gap-1.5 px-4 pb-1">
         {caveats ? (
           <View className="flex-row items-center gap-2 rounded-small bg-warning-muted px-2.5 py-1">
             <Icon name="info" size={16} color="warning" />
@@ -75,7 +76,7 @@ export function ResultPanel(props: ResultPanelProps): ReactElement {
             />
           ))}
         </View>
-      </ScrollView>
+      </HintedScrollView>
       <View className="flex-row gap-2 border-t-2 border-border px-4 pt-2.5">{children}</View>
     </Panel>
   );

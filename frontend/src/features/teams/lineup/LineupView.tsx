@@ -5,9 +5,11 @@ import { View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
+import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
+import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
 
 import type { Lineup } from '../draw/lineup';
 import { FormatPicker } from '../FormatPicker';
@@ -25,6 +27,7 @@ interface LineupViewProps {
 /** The Teams screen after a draw. */
 export function LineupView({ teamDraw, lineup, onStart }: LineupViewProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowFrame();
   const boardRef = useRef<View>(null);
   const swap = usePlayerSwap(boardRef, teamDraw.swap);
   const { pairings, substitutes } = lineup;
@@ -52,14 +55,18 @@ export function LineupView({ teamDraw, lineup, onStart }: LineupViewProps): Reac
       action={{ label: t('common.cancel'), onPress: swap.clearSelection }}
     />
   ) : (
-    <View className="flex-row flex-wrap gap-2">
-      <Button
-        variant="secondary"
-        icon="shuffle"
-        label={t('teams.redraw')}
-        onPress={handleRedraw}
-        className="grow"
-      />
+    <View className="flex-row flex-wrap items-center gap-2">
+      {isNarrow ? (
+        <IconButton icon="shuffle" accessibilityLabel={t('teams.redraw')} onPress={handleRedraw} />
+      ) : (
+        <Button
+          variant="secondary"
+          icon="shuffle"
+          label={t('teams.redraw')}
+          onPress={handleRedraw}
+          className="grow"
+        />
+      )}
       <Button label={t('teams.start', { count: pairings.length })} onPress={onStart} className="grow-[3]" />
     </View>
   );
