@@ -6,6 +6,7 @@ import { getInput, pressButton } from './locators';
 
 /** Fills and submits the open sign-in screen. */
 export async function signIn(page: Page, t: TFunction, email: string, password = PASSWORD) {
+  await page.getByRole('radio', { name: t('auth.modes.signIn') }).click();
   await getInput(page, t('auth.email')).fill(email);
   await getInput(page, t('auth.password')).fill(password);
   await pressButton(page, t('auth.signIn'));

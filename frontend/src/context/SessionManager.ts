@@ -20,7 +20,9 @@ export class SessionManager {
   readonly requireSignIn = (action?: () => void): void => {
     if (this.connection.session.get()) return action?.();
     this.pendingAction = action;
-    navigationRef.navigate('SignIn');
+    // Sessions persist, so a signed-out user who starts an action usually has no account.
+    const isNewUser = action !== undefined && !this.isExpired.get();
+    navigationRef.navigate('SignIn', { mode: isNewUser ? 'signUp' : 'signIn' });
   };
 
   readonly cancelSignIn = (): void => {

@@ -1,7 +1,7 @@
 export const courts = {
   title: 'Courts',
   favorites: 'My favorites',
-  nearby: 'Pitches nearby',
+  nearby: 'Courts nearby',
   addCourt: 'Add a court',
   addFavorite: 'Add {{name}} to favorites',
   removeFavorite: 'Remove {{name}} from favorites',
@@ -11,10 +11,10 @@ export const courts = {
   organizeAt: 'Organize here: {{name}}',
   directionsTo: 'Directions to {{name}}',
   directionsFailed: 'No map app could open this address.',
-  noAreaTitle: 'Find a pitch near you',
+  noAreaTitle: 'Find a court near you',
   noFavoritesTitle: 'Where do you play?',
-  noFavoritesMessage: 'Tap the star of a pitch to keep it here.',
-  noNearbyMessage: 'We know no other pitch around here. Add yours!',
+  noFavoritesMessage: 'Tap the star of a court to keep it here.',
+  noNearbyMessage: 'We know no other court around here. Add yours!',
   credit: 'Pitches © OpenStreetMap contributors',
   picker: {
     title: 'Where do you play?',

@@ -6,7 +6,7 @@ export const errors: typeof english = {
   unreachableTitle: 'Pas de connexion',
   failedTitle: 'Raté pour cette fois',
   codes: {
-    network: 'Connexion impossible. Vérifiez votre réseau et réessayez.',
+    network: 'Pitchoun ne répond pas. Vérifiez votre réseau et réessayez.',
     timeout: 'La réponse tarde trop. Vérifiez votre réseau et réessayez.',
     unknown: 'Un problème est survenu. Réessayez.',
     bad_request: 'Cela n’a pas fonctionné. Réessayez.',

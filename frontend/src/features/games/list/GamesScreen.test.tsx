@@ -91,6 +91,17 @@ describe('search', () => {
     expect(getLastSearch(server)).toMatchObject({ lat: 47.9, lng: 1.9 });
   });
 
+  it('includes a full game in which the viewer has a spot', async () => {
+    const server = createFakeServer({ games: [] });
+    server.data.myGames.upcoming = [
+      createGame({ state: 'full', spotsLeft: 0, viewerRelation: 'participant' }),
+    ];
+
+    await renderList(undefined, { server, profile: createProfile() });
+
+    expect(screen.getByText('You’re in')).toBeOnTheScreen();
+  });
+
   it('mounts only the first cards of 500 games', async () => {
     await renderList(range(500).map(() => createGame()));
 

@@ -3,7 +3,7 @@ import maxBy from 'lodash/maxBy';
 import { useMemo } from 'react';
 
 import { listGames, type GamePages, type GameSearch } from '@/api/gameCache';
-import { gameKeys, useGameSearch } from '@/api/games';
+import { gameKeys, useGameSearch, useMyGames } from '@/api/games';
 import type { Schemas } from '@/api/types';
 
 import { useNowMs } from '@/hooks/useNowMs';
@@ -42,12 +42,15 @@ export function useGameResults(search: GameSearch | null): GameResults {
   const nowMs = useNowMs();
   const query = useGameSearch(search);
   const { data } = query;
+  const { data: myGames } = useMyGames('upcoming');
 
   const games = useMemo(() => {
     if (!search) return undefined;
     const loadedGames = data ? listGames(data) : findCachedGames(queryClient, search, nowMs);
-    return loadedGames && selectListedGames(loadedGames, search, nowMs);
-  }, [data, search, nowMs, queryClient]);
+    // The server omits full games, so the viewer's game would leave the list when its last spot is taken.
+    const myFullGames = search.minFree ? [] : (myGames ?? []).filter(({ state }) => state === 'full');
+    return loadedGames && selectListedGames([...loadedGames, ...myFullGames], search, nowMs);
+  }, [data, myGames, search, nowMs, queryClient]);
 
   return { games, query };
 }

@@ -62,6 +62,7 @@ it.each([
   [4, 'doubles'],
   [6, 'triples'],
   [7, 'uneven'],
+  [14, 'uneven'],
   [24, 'triples'],
 ])('suggests for %i players: %s', (playerCount, expected) => {
   expect(getSuggestedFormat(playerCount)).toBe(expected);
