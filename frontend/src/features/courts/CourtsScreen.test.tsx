@@ -14,7 +14,7 @@ async function renderCourts(data, location = createFakeLocation()) {
     { location },
     { profile: createProfile(), server: createFakeServer(data) },
   );
-  await screen.findByText(/OpenStreetMap|no other pitch/);
+  await screen.findByText(/OpenStreetMap|no other court/);
   return view;
 }
 
