@@ -43,7 +43,8 @@ def test_label_has_the_centroid_and_area_of_the_rendered_silhouette(library, off
         for primitive in (sphere, sphere._replace(is_visible=False))
     )
 
-    coverage = 1 - with_sphere / without_sphere
+    # The tracer averages gamma-2 encoded samples.
+    coverage = 1 - np.sqrt(with_sphere / without_sphere)
     rows, columns = np.indices(coverage.shape) + 0.5
     centroid = (np.average(columns, weights=coverage), np.average(rows, weights=coverage))
     silhouette = (*centroid, math.sqrt(coverage.sum() / math.pi))
