@@ -4,17 +4,17 @@ import type { Services } from '@/services/Services';
 import { usePreviewSettings } from './previewSettings';
 import { standInAccelerometer } from './standIns/standInAccelerometer';
 import { standInCamera } from './standIns/standInCamera';
-import { standInFiles } from './standIns/standInFiles';
 import { StandInDatePicker } from './standIns/StandInDatePicker';
-import { standInLocation } from './standIns/standInLocation';
+import { standInFiles } from './standIns/standInFiles';
 import { standInImageDecoder } from './standIns/standInImageDecoder';
+import { standInLocation } from './standIns/standInLocation';
 import { standInMapTiles } from './standIns/standInMapTiles';
 import { standInModelRuntime } from './standIns/standInModelRuntime';
 import { standInNetwork } from './standIns/standInNetwork';
-import { standInPush } from './standIns/standInPush';
 import { standInPhotoPicker } from './standIns/standInPhotoPicker';
-import { standInTransport } from './standIns/standInTransport';
+import { standInPush } from './standIns/standInPush';
 import { standInShare } from './standIns/standInShare';
+import { standInTransport } from './standIns/standInTransport';
 
 export function createStandInServices(): Services {
   return {

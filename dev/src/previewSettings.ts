@@ -3,9 +3,9 @@ import { create } from 'zustand';
 import type { Position } from '@/services/location/LocationService';
 import type { PushPermission } from '@/services/push/PushService';
 
+import type { DevicePermission } from '../../frontend/src/services/permission';
 import { DEMO_POSITIONS } from './demoPositions';
 import type { Tilt, Tremor } from './simulatedMotion';
-import type { DevicePermission } from '../../frontend/src/services/permission';
 
 /** The simulated state of the phone. Stand-ins read it; the control panel and Playwright write it. */
 export interface PreviewSettings {

@@ -2,8 +2,8 @@ import { createEmail, registerAccount } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { API_URL } from '../support/environment';
 import { expect, setPreviewSettings, test } from '../support/fixtures';
-import { signIn } from '../support/signIn';
 import { getInput, pressButton } from '../support/locators';
+import { signIn } from '../support/signIn';
 
 const LONG_NAME = 'Marie-Bénédicte de la Tour du Pin-Chambl';
 

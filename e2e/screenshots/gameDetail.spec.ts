@@ -15,8 +15,8 @@ import {
   reserveSpot,
   test,
 } from '../support/games';
-import { startMatch, WINNING_ENDS } from '../support/matches';
 import { getVisibleText, pressButton } from '../support/locators';
+import { startMatch, WINNING_ENDS } from '../support/matches';
 
 const FIELD_POSITION = { lat: 43.124, lng: 5.935 };
 const settings = { position: { lat: 43.133, lng: 5.927 } };

@@ -2,9 +2,9 @@ import { registerAccount } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { API_URL } from '../support/environment';
 import { expect, setPreviewSettings, test } from '../support/fixtures';
+import { invitePlayer, publishGameOnNewField, reserveSpot } from '../support/games';
 import { publishGameWithGuests, GUESTS, startMatch, WINNING_ENDS } from '../support/matches';
 import { listNotificationKinds } from '../support/notifications';
-import { invitePlayer, publishGameOnNewField, reserveSpot } from '../support/games';
 import { enableDiscovery } from '../support/players';
 
 test('inbox, signed out', async ({ page, openApp }) => {

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { LEVELS, ROLES } from '../../frontend/src/constants/players';
 import { registerAccount } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { API_URL } from '../support/environment';
 import { expect, setPreviewSettings, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import {
   addEnd,
   publishGameWithGuests,
@@ -16,8 +18,6 @@ import {
   startMatch,
   WINNING_ENDS,
 } from '../support/matches';
-import { getButton } from '../support/locators';
-import { LEVELS, ROLES } from '../../frontend/src/constants/players';
 
 const LONG_NAME = 'Marie-Christine de La Tour-Saint-Maximin';
 const CLUB_GUESTS = Array.from({ length: 23 }, (_, index) => ({

@@ -5,6 +5,7 @@ import { registerAccount } from '../support/accounts';
 import { pressShutter } from '../support/camera';
 import { captureScreen } from '../support/captureScreen';
 import { expect, setPreviewSettings, test } from '../support/fixtures';
+import { getButton, getHeading } from '../support/locators';
 import { publishGameWithGuests, getMatchPath, GUESTS, startMatch } from '../support/matches';
 import {
   assignTeams,
@@ -28,7 +29,6 @@ import {
   OVERSIZED_PHOTO,
   UNREADABLE_PHOTO,
 } from '../support/testPhotos';
-import { getButton, getHeading } from '../support/locators';
 
 test('capture, result and manual', async ({ page, openApp, t, locale }) => {
   let releaseModels;

@@ -1,8 +1,8 @@
 import { registerAccount } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { setPreviewSettings, test } from '../support/fixtures';
-import { addPhotos } from '../support/photos';
 import { publishGameOnNewField } from '../support/games';
+import { addPhotos } from '../support/photos';
 
 test('game photos', async ({ page, openApp, t }) => {
   const account = await registerAccount();

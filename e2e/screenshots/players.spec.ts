@@ -2,9 +2,9 @@ import { moveNorth } from '../../dev/src/demoPositions';
 import { registerAccount } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { registerDiscoverablePlayer } from '../support/players';
-import { pressButton } from '../support/locators';
 import { createIsolatedPosition, publishGameOnNewField } from '../support/games';
+import { pressButton } from '../support/locators';
+import { registerDiscoverablePlayer } from '../support/players';
 
 test('players, signed out', async ({ page, openApp }) => {
   await openApp({ path: '/players' });

@@ -4,10 +4,10 @@ import { createApi, createEmail, PASSWORD, registerAccount } from '../support/ac
 import { pressShutter } from '../support/camera';
 import { API_URL, MAILBOX_URL } from '../support/environment';
 import { expect, setPreviewSettings, test } from '../support/fixtures';
+import { publishGameOnNewField, reserveSpot } from '../support/games';
+import { getInput, pressButton } from '../support/locators';
 import { readPushState } from '../support/notifications';
 import { signIn, signUp } from '../support/signIn';
-import { getInput, pressButton } from '../support/locators';
-import { publishGameOnNewField, reserveSpot } from '../support/games';
 
 async function readEmailCode(request: APIRequestContext, email: string) {
   const response = await request.get(`${MAILBOX_URL}/messages`, { params: { to: email } });

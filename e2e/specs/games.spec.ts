@@ -14,9 +14,9 @@ import {
   reserveSpot,
   test,
 } from '../support/games';
+import { getInput, getVisibleText, pressButton } from '../support/locators';
 import { fetchGame } from '../support/matches';
 import { signIn, signUp } from '../support/signIn';
-import { getInput, getVisibleText, pressButton } from '../support/locators';
 
 test(
   'reserving the last spot fills the game on every device',

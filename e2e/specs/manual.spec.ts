@@ -1,5 +1,6 @@
 import { pressShutter } from '../support/camera';
 import { expect, setPreviewSettings, test } from '../support/fixtures';
+import { getButton, getHeading } from '../support/locators';
 import {
   blockModels,
   FOUR_BOULES,
@@ -15,7 +16,6 @@ import {
   waitForVerdict,
 } from '../support/measurements';
 import { composePhotoWithoutBoules, composePhotoWithoutJack } from '../support/testPhotos';
-import { getButton, getHeading } from '../support/locators';
 
 const SAMPLE = getSample(FOUR_BOULES);
 

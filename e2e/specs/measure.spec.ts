@@ -7,6 +7,7 @@ import { loadSkiaInNode } from '../../dev/measure/loadSkiaInNode';
 import { pressShutter } from '../support/camera';
 import { API_URL, PREVIEW_URL } from '../support/environment';
 import { expect, setPreviewSettings, test } from '../support/fixtures';
+import { getButton, getHeading } from '../support/locators';
 import {
   assignTeams,
   FIVE_BOULES,
@@ -23,7 +24,6 @@ import {
   waitForVerdict,
 } from '../support/measurements';
 import { composeTiePhoto, MISSING_PHOTO, OVERSIZED_PHOTO, UNREADABLE_PHOTO } from '../support/testPhotos';
-import { getButton, getHeading } from '../support/locators';
 
 test(
   'measures four boules signed out and offline, with no request',

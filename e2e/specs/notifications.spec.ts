@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { MINUTE_MS } from '../../frontend/src/constants/time';
 import { registerAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { listNotificationKinds, readPushState } from '../support/notifications';
-import { pressButton } from '../support/locators';
 import { invitePlayer, publishGameOnNewField, reserveSpot } from '../support/games';
+import { pressButton } from '../support/locators';
+import { listNotificationKinds, readPushState } from '../support/notifications';
 import { enableDiscovery } from '../support/players';
-import { MINUTE_MS } from '../../frontend/src/constants/time';
 
 /** Beyond the default lead time of 60 minutes. */
 const LATER_START_MIN = 90;

@@ -12,8 +12,8 @@ import {
   publishGame,
   test,
 } from '../support/games';
-import { signIn } from '../support/signIn';
 import { getInput, getVisibleText, pressButton } from '../support/locators';
+import { signIn } from '../support/signIn';
 
 const CAHORS = { lat: 44.448, lng: 1.441 };
 const PARIS = { lat: 48.8566, lng: 2.3522 };

@@ -1,8 +1,8 @@
 import { registerAccount } from '../support/accounts';
 import { expect, setPreviewSettings, test } from '../support/fixtures';
-import { addPhotos } from '../support/photos';
-import { pressButton } from '../support/locators';
 import { publishGameOnNewField } from '../support/games';
+import { pressButton } from '../support/locators';
+import { addPhotos } from '../support/photos';
 
 test('a photo that fails to upload is sent by a retry', async ({ page, openApp, t }) => {
   const account = await registerAccount();

@@ -1,8 +1,8 @@
 import { registerAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { registerDiscoverablePlayer } from '../support/players';
-import { pressButton } from '../support/locators';
 import { createIsolatedPosition, publishGameOnNewField } from '../support/games';
+import { pressButton } from '../support/locators';
+import { registerDiscoverablePlayer } from '../support/players';
 
 test('a player found by role receives an invitation', async ({ page, openApp, t }) => {
   const position = createIsolatedPosition();

@@ -1,5 +1,6 @@
 import { pressShutter } from '../support/camera';
 import { expect, setPreviewSettings, test } from '../support/fixtures';
+import { getButton, getHeading } from '../support/locators';
 import {
   assignTeams,
   createSampleRecord,
@@ -12,7 +13,6 @@ import {
   readStoredRecords,
   waitForVerdict,
 } from '../support/measurements';
-import { getButton, getHeading } from '../support/locators';
 
 const CAMERA_SETTINGS = { cameraPermission: 'granted', photo: FOUR_BOULES } as const;
 

@@ -1,6 +1,7 @@
 import { registerAccount } from '../support/accounts';
 import { pressShutter } from '../support/camera';
 import { expect, setPreviewSettings, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import {
   addEnd,
   publishGameWithGuests,
@@ -12,7 +13,6 @@ import {
   startMatch,
   WINNING_ENDS,
 } from '../support/matches';
-import { getButton } from '../support/locators';
 
 async function createMatch(options = {}) {
   const organizer = await registerAccount();

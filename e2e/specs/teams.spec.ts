@@ -1,5 +1,6 @@
 import { registerAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import {
   publishGameWithGuests,
   dragPlayer,
@@ -9,7 +10,6 @@ import {
   GUESTS,
   startMatch,
 } from '../support/matches';
-import { getButton } from '../support/locators';
 
 // The lifted row settles with a spring, which reduced motion would skip.
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });

@@ -3,11 +3,11 @@ import { randomInt, randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import type { Schemas } from '../../frontend/src/api/types';
+import { MINUTE_MS } from '../../frontend/src/constants/time';
 import { addDays, getWallClock } from '../../frontend/src/features/schedule/wallClock';
 import type { Position } from '../../frontend/src/services/location/LocationService';
 import { registerAccount, type Account } from './accounts';
 import { test as base } from './fixtures';
-import { MINUTE_MS } from '../../frontend/src/constants/time';
 
 export type Game = Schemas['GameDetail'];
 export type Guest = Omit<Schemas['GuestInput'], 'id'>;

@@ -6,8 +6,8 @@ import type { TFunction } from 'i18next';
 import type { Schemas } from '../../frontend/src/api/types';
 import type { Account } from './accounts';
 import { expect } from './fixtures';
-import { getButton } from './locators';
 import { createField, getLocalDate, publishGame, type Game, type Guest } from './games';
+import { getButton } from './locators';
 
 type Match = Schemas['Match'];
 type Side = 'A' | 'B';

@@ -1,8 +1,8 @@
-import { TILE_ASSETS } from '@assets/map';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { MapTiles } from '@/services/mapTiles/MapTiles';
+import { TILE_ASSETS } from '@assets/map';
 
 export const TILE_DIRECTORY = path.join(__dirname, '../assets/map');
 

@@ -12,11 +12,11 @@ import type { Services } from '@/services/Services';
 
 import { createFakeServer } from '../../dev/src/fakeServer/createFakeServer';
 import { FakePush } from '../../dev/src/standIns/FakePush';
+import { createFakeCamera } from './fakeCamera';
+import { createFakeLocation } from './fakeLocation';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeSocket } from './FakeSocket';
 
-import { createFakeCamera } from './fakeCamera';
-import { createFakeLocation } from './fakeLocation';
 
 export { createFakeServer, FakePush };
 export { FakeApiError } from '../../dev/src/fakeServer/FakeServer';

@@ -3,8 +3,8 @@ import type { ChangeEvent, ReactElement } from 'react';
 import { Image, Pressable, View } from 'react-native';
 
 import { FormField } from '@/components/FormField';
-import { computeTiltDegrees } from '@/features/spirit-level/reading/vector';
 import { Text } from '@/components/Text';
+import { computeTiltDegrees } from '@/features/spirit-level/reading/vector';
 
 import { usePreviewSettings } from '../previewSettings';
 import { SAMPLE_PHOTOS } from '../samplePhotos';

@@ -8,8 +8,8 @@ import { CameraControls } from './CameraControls';
 import { DemoLogins } from './DemoLogins';
 import { LastShare } from './LastShare';
 import { LocationControls } from './LocationControls';
-import { SensorControls } from './SensorControls';
 import { PushControls } from './PushControls';
+import { SensorControls } from './SensorControls';
 import { SettingChoice } from './SettingChoice';
 
 export function ControlPanel({ height }: { height: number }): ReactElement {

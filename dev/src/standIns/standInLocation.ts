@@ -1,7 +1,7 @@
 import type { LocationService } from '@/services/location/LocationService';
 
-import { usePreviewSettings } from '../previewSettings';
 import type { DevicePermission } from '../../../frontend/src/services/permission';
+import { usePreviewSettings } from '../previewSettings';
 
 const PRECISE_ACCURACY_METERS = 8;
 

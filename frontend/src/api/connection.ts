@@ -1,10 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { Services } from '@/services/Services';
+import { Store } from '@/utils/Store';
 
 import { createApiClient, type ApiClient } from './client';
 import { RealtimeClient } from './RealtimeClient';
-import { Store } from '@/utils/Store';
 import type { Schemas } from './types';
 
 export interface Connection {

@@ -2,11 +2,12 @@ import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
 
 interface BannerProps {
   message: string;

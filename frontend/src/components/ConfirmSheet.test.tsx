@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+
 import { renderWithProviders } from '@test/renderWithProviders';
 
 import { ConfirmSheet } from './ConfirmSheet';

@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export interface FormFieldProps {
   label: string;

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { renderWithProviders } from '@test/renderWithProviders';
 import { Keyboard } from 'react-native';
+
+import { renderWithProviders } from '@test/renderWithProviders';
 
 import { Sheet } from './Sheet';
 import { SheetProvider } from './SheetProvider';

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { renderWithProviders } from '@test/renderWithProviders';
 import { AccessibilityInfo } from 'react-native';
+
+import { renderWithProviders } from '@test/renderWithProviders';
 
 import { TextField } from './TextField';
 

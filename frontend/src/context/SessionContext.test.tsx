@@ -7,6 +7,7 @@ import { createQueryClient } from '@/api/queryClient';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { Text } from '@/components/Text';
 import { createGame, createInvitation, createProfile } from '@test/factories';
+import { pressButton } from '@test/interactions';
 import { getCurrentRoute, renderAccountScreens } from '@test/renderAccountScreens';
 import { createFakeServer, FakeApiError } from '@test/renderWithProviders';
 
@@ -14,7 +15,6 @@ import { useAccountData } from './accountData';
 import { useSession } from './SessionContext';
 import { loadSession, saveSession } from './sessionStorage';
 import { loadStoredState } from './useStoredState';
-import { pressButton } from '@test/interactions';
 
 /** The persister writes at most once a second. */
 const CACHE_WRITE_TIMEOUT_MS = 5000;

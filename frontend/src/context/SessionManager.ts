@@ -1,6 +1,6 @@
 import type { Connection } from '@/api/connection';
-import { Store } from '@/utils/Store';
 import type { Schemas } from '@/api/types';
+import { Store } from '@/utils/Store';
 
 import type { AccountData } from './accountData';
 import { navigationRef } from './navigationRef';

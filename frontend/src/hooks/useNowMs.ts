@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+
 import { MINUTE_MS } from '@/constants/time';
 
 const POLL_INTERVAL_MS = 5_000;

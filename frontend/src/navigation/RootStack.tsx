@@ -13,14 +13,14 @@ import { MatchScreen } from '@/features/matches/MatchScreen';
 import { MatchCameraScreen } from '@/features/measure/camera/CameraScreen';
 import { ResultScreen } from '@/features/measure/result/ResultScreen';
 import { SavedScreen } from '@/features/measure/saved/SavedScreen';
-import { CalibrationScreen } from '@/features/spirit-level/calibration/CalibrationScreen';
 import { InboxScreen } from '@/features/notifications/InboxScreen';
-import { CreditsScreen } from '@/features/profile/CreditsScreen';
-import { EditProfileScreen } from '@/features/profile/EditProfileScreen';
-import { PrivacyScreen } from '@/features/profile/PrivacyScreen';
 import { FindPlayersScreen } from '@/features/players/FindPlayersScreen';
 import { FriendsScreen } from '@/features/players/FriendsScreen';
 import { PlayerScreen } from '@/features/players/PlayerScreen';
+import { CreditsScreen } from '@/features/profile/CreditsScreen';
+import { EditProfileScreen } from '@/features/profile/EditProfileScreen';
+import { PrivacyScreen } from '@/features/profile/PrivacyScreen';
+import { CalibrationScreen } from '@/features/spirit-level/calibration/CalibrationScreen';
 import { TeamsScreen } from '@/features/teams/TeamsScreen';
 
 import { Tabs } from './Tabs';

@@ -1,17 +1,17 @@
 import type { Accelerometer } from './accelerometer/Accelerometer';
 import type { Camera } from './camera/Camera';
-import type { Files } from './files/Files';
 import type { DatePicker } from './datePicker/DatePicker';
-import type { LocationService } from './location/LocationService';
+import type { Files } from './files/Files';
 import type { ImageDecoder } from './imageDecoder/ImageDecoder';
 import type { ImageRenderer } from './imageRenderer/ImageRenderer';
+import type { LocationService } from './location/LocationService';
 import type { MapTiles } from './mapTiles/MapTiles';
 import type { ModelRuntime } from './modelRuntime/ModelRuntime';
 import type { Network } from './network/Network';
 import type { PhotoPicker } from './photoPicker/PhotoPicker';
-import type { Transport } from './transport/Transport';
 import type { PushService } from './push/PushService';
 import type { Share } from './share/Share';
+import type { Transport } from './transport/Transport';
 
 /** Everything that the app takes from its environment. The entry point supplies the implementations. */
 export interface Services {

@@ -3,19 +3,19 @@ import { z } from 'zod';
 
 import { deviceAccelerometer } from './accelerometer/deviceAccelerometer';
 import { deviceCamera } from './camera/deviceCamera';
-import { deviceFiles } from './files/deviceFiles';
 import { DeviceDatePicker } from './datePicker/DeviceDatePicker';
-import { deviceLocation } from './location/deviceLocation';
+import { deviceFiles } from './files/deviceFiles';
 import { deviceImageDecoder } from './imageDecoder/deviceImageDecoder';
 import { deviceImageRenderer } from './imageRenderer/deviceImageRenderer';
+import { deviceLocation } from './location/deviceLocation';
 import { deviceMapTiles } from './mapTiles/deviceMapTiles';
 import { deviceModelRuntime } from './modelRuntime/deviceModelRuntime';
 import { deviceNetwork } from './network/deviceNetwork';
 import { devicePhotoPicker } from './photoPicker/devicePhotoPicker';
 import { createDevicePush } from './push/createDevicePush';
 import type { Services } from './Services';
-import { deviceTransport } from './transport/deviceTransport';
 import { deviceShare } from './share/deviceShare';
+import { deviceTransport } from './transport/deviceTransport';
 
 const appConfigSchema = z.object({ apiUrl: z.url() });
 

@@ -8,15 +8,15 @@ import { useRequestEmailCode, useResetPassword } from '@/api/account';
 import { useErrorMessage } from '@/api/useErrorMessage';
 import { Button } from '@/components/Button';
 import { ControlledTextField } from '@/components/ControlledTextField';
+import { MascotNote } from '@/components/MascotNote';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { SubmitFooter } from '@/components/SubmitFooter';
 import { useSession } from '@/context/SessionContext';
 import { useToast } from '@/context/ToastContext';
 
 import { createResetSchema } from './formSchemas';
 import { PASSWORD_INPUT_PROPS } from './inputProps';
-import { MascotNote } from '@/components/MascotNote';
-import { SubmitFooter } from '@/components/SubmitFooter';
 import { useServerErrors } from './useServerErrors';
 
 interface NewPasswordFormProps {

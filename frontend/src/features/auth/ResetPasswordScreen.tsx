@@ -6,14 +6,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useRequestEmailCode } from '@/api/account';
 import { ControlledTextField } from '@/components/ControlledTextField';
+import { MascotNote } from '@/components/MascotNote';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { SubmitFooter } from '@/components/SubmitFooter';
 
 import { createCodeRequestSchema } from './formSchemas';
 import { EMAIL_INPUT_PROPS } from './inputProps';
-import { MascotNote } from '@/components/MascotNote';
 import { NewPasswordForm } from './NewPasswordForm';
-import { SubmitFooter } from '@/components/SubmitFooter';
 import { useServerErrors } from './useServerErrors';
 
 export function ResetPasswordScreen({ route }: StaticScreenProps<{ email: string }>): ReactElement {

@@ -11,11 +11,11 @@ import { ControlledTextField } from '@/components/ControlledTextField';
 import { Vignette } from '@/components/illustrations/Vignette';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { SubmitFooter } from '@/components/SubmitFooter';
 import { useSession } from '@/context/SessionContext';
 
 import type { SignInValues } from './formSchemas';
 import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './inputProps';
-import { SubmitFooter } from '@/components/SubmitFooter';
 import { useServerErrors } from './useServerErrors';
 
 interface SignInFormProps {

@@ -4,9 +4,9 @@ import { Button } from '@/components/Button';
 import { navigationRef } from '@/context/navigationRef';
 import { useSession } from '@/context/SessionContext';
 import { createProfile } from '@test/factories';
+import { fillInputs, pressButton } from '@test/interactions';
 import { getCurrentRoute, renderAccountScreens } from '@test/renderAccountScreens';
 import { createFakeServer } from '@test/renderWithProviders';
-import { fillInputs, pressButton } from '@test/interactions';
 
 const CREDENTIALS = { Email: 'lea@example.org', Password: 'carreau13' };
 

@@ -8,16 +8,16 @@ import { Button } from '@/components/Button';
 import { ControlledTextField } from '@/components/ControlledTextField';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { LevelPicker } from '@/components/LevelPicker';
+import { MascotNote } from '@/components/MascotNote';
 import { RolePicker } from '@/components/RolePicker';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { SubmitFooter } from '@/components/SubmitFooter';
 import { useSession } from '@/context/SessionContext';
 import { useLanguage } from '@/locales/useLanguage';
 
 import type { SignUpValues } from './formSchemas';
 import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './inputProps';
-import { MascotNote } from '@/components/MascotNote';
-import { SubmitFooter } from '@/components/SubmitFooter';
 import { useServerErrors } from './useServerErrors';
 
 interface SignUpFormProps {

@@ -8,10 +8,10 @@ import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { useSession } from '@/context/SessionContext';
 import { useToast } from '@/context/ToastContext';
+import type { Position } from '@/services/location/LocationService';
 
 import { NewFieldInputs } from './newField/NewFieldInputs';
 import { useNewFieldForm } from './newField/useNewFieldForm';
-import type { Position } from '@/services/location/LocationService';
 
 interface AddCourtButtonProps {
   origin: Position | null;

@@ -9,12 +9,12 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
-import { useOpenDirections } from './useOpenDirections';
 import { MiniMap } from '@/features/map/MiniMap';
+import type { Position } from '@/services/location/LocationService';
 
 import { formatFieldDistance } from './describeField';
 import { FavoriteButton } from './FavoriteButton';
-import type { Position } from '@/services/location/LocationService';
+import { useOpenDirections } from './useOpenDirections';
 
 interface CourtCardProps {
   field: Field;

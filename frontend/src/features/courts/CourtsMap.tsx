@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import type { Field } from '@/api/types';
 import { MapView } from '@/features/map/MapView';
 import type { MapMarker } from '@/features/map/types';
+import type { Position } from '@/services/location/LocationService';
 
 import { CourtCard } from './CourtCard';
 import type { Courts } from './useCourts';
-import type { Position } from '@/services/location/LocationService';
 
 function createMarker({ id, lat, lng, name }: Field): MapMarker {
   return { id, lat, lng, accessibilityLabel: name };

@@ -1,4 +1,5 @@
 import { act, screen, userEvent, within } from '@testing-library/react-native';
+
 import { createField, createProfile } from '@test/factories';
 import { createFakeLocation, MARSEILLE } from '@test/fakeLocation';
 import { createFakeServer, renderWithProviders } from '@test/renderWithProviders';

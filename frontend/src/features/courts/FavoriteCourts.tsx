@@ -6,10 +6,10 @@ import { Card } from '@/components/Card';
 import { Mascot } from '@/components/illustrations/Mascot';
 import { SkeletonList } from '@/components/SkeletonList';
 import { Text } from '@/components/Text';
+import type { Position } from '@/services/location/LocationService';
 
 import { CourtCard } from './CourtCard';
 import type { Courts } from './useCourts';
-import type { Position } from '@/services/location/LocationService';
 
 export function FavoriteCourts({
   courts,

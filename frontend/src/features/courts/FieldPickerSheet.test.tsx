@@ -1,10 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
 import { createField, createProfile } from '@test/factories';
 import { createFakeLocation, MARSEILLE } from '@test/fakeLocation';
+import { pressButton } from '@test/interactions';
 import { createFakeServer, renderWithProviders } from '@test/renderWithProviders';
 
 import { FieldPickerSheet } from './FieldPickerSheet';
-import { pressButton } from '@test/interactions';
 
 function renderPicker({ server = createFakeServer(), location = createFakeLocation() } = {}) {
   const onSelect = jest.fn();

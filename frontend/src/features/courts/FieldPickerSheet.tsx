@@ -10,12 +10,12 @@ import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
 import { SkeletonList } from '@/components/SkeletonList';
 import { useSearchArea } from '@/features/location/useSearchArea';
+import type { Position } from '@/services/location/LocationService';
 
 import { FieldRow } from './FieldRow';
 import { NewFieldInputs } from './newField/NewFieldInputs';
 import { useNewFieldForm } from './newField/useNewFieldForm';
 import { useCourts } from './useCourts';
-import type { Position } from '@/services/location/LocationService';
 
 const MAX_SUGGESTION_COUNT = 5;
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { Field } from '@/api/types';
 import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
+import type { Position } from '@/services/location/LocationService';
 
 import { describeField } from './describeField';
-import type { Position } from '@/services/location/LocationService';
 
 interface FieldRowProps {
   field: Field;

@@ -7,11 +7,11 @@ import { Banner } from '@/components/Banner';
 import { ListCard } from '@/components/ListCard';
 import { SkeletonList } from '@/components/SkeletonList';
 import { Text } from '@/components/Text';
+import type { Position } from '@/services/location/LocationService';
 
 import { FavoriteButton } from './FavoriteButton';
 import { FieldRow } from './FieldRow';
 import type { Courts } from './useCourts';
-import type { Position } from '@/services/location/LocationService';
 
 const MAX_LISTED_COUNT = 20;
 

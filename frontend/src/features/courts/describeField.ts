@@ -1,8 +1,7 @@
 import type { Field } from '@/api/types';
-import { computeDistanceKm } from '@/utils/distance';
-
-import { formatDistanceKm } from '@/utils/formatDistanceKm';
 import type { Position } from '@/services/location/LocationService';
+import { computeDistanceKm } from '@/utils/distance';
+import { formatDistanceKm } from '@/utils/formatDistanceKm';
 
 /** The distance from `origin`, marked with "≈" when the field's position is only its town's. */
 export function formatFieldDistance(field: Field, origin: Position, locale: string): string {

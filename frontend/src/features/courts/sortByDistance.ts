@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 
-import { computeDistanceKm } from '@/utils/distance';
 import type { Position } from '@/services/location/LocationService';
+import { computeDistanceKm } from '@/utils/distance';
 
 /** Sorts nearest first. Without `origin`, the order is unchanged. */
 export function sortByDistance<Item extends Position>(items: Item[], origin: Position | null): Item[] {

@@ -4,9 +4,9 @@ import { useMemo } from 'react';
 
 import { useFavoriteFields, useNearbyFields } from '@/api/fields';
 import type { Field } from '@/api/types';
+import type { Position } from '@/services/location/LocationService';
 
 import { sortByDistance } from './sortByDistance';
-import type { Position } from '@/services/location/LocationService';
 
 export interface Courts {
   favorites: Field[];

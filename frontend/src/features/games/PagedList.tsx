@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { QueryErrorState } from '@/components/QueryErrorState';
 import { useBottomPaddingPt } from '@/components/Screen';
 import { SkeletonList } from '@/components/SkeletonList';
-import { QueryErrorState } from '@/components/QueryErrorState';
 import { colors, GUTTER_PT } from '@/constants/theme';
 
 const INITIAL_ROW_COUNT = 6;

@@ -13,8 +13,8 @@ import { SkeletonList } from '@/components/SkeletonList';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { formatDistanceKm } from '@/utils/formatDistanceKm';
 import { computeDistanceKm } from '@/utils/distance';
+import { formatDistanceKm } from '@/utils/formatDistanceKm';
 
 import { useSearchArea } from './useSearchArea';
 

@@ -1,5 +1,6 @@
-import { createFakeLocation, MARSEILLE } from '@test/fakeLocation';
 import { AppState } from 'react-native';
+
+import { createFakeLocation, MARSEILLE } from '@test/fakeLocation';
 
 import { createPositionStore, FIRST_FIX_TIMEOUT_MS } from './positionStore';
 

@@ -3,8 +3,8 @@ import round from 'lodash/round';
 import { useState, useSyncExternalStore } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { computeDistanceKm } from '@/utils/distance';
 import type { LocationService, Position } from '@/services/location/LocationService';
+import { computeDistanceKm } from '@/utils/distance';
 
 import type { PositionStatus } from './positionStore';
 import { createTownStore, type SearchTown } from './townStore';

@@ -1,5 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 
+import type { Position } from '@/services/location/LocationService';
+import type { Point, Size } from '@/utils/geometry';
+
 import { createBounds, expandBounds } from './bounds';
 import { MARKER_PADDING_PT } from './footprints';
 import { CONTROLS_SIZE } from './MapControls';
@@ -10,8 +13,6 @@ import type { DisplayTile } from './tileLoader';
 import { TownLabels } from './TownLabels';
 import type { Bounds } from './types';
 import { USER_DOT_SIZE_PT } from './UserDot';
-import type { Point, Size } from '@/utils/geometry';
-import type { Position } from '@/services/location/LocationService';
 
 interface BaseMapProps {
   tiles: readonly DisplayTile[];

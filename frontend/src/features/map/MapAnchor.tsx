@@ -1,8 +1,9 @@
 import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 
-import { projectToScreen, type Camera } from './camera';
 import type { Point, Size } from '@/utils/geometry';
+
+import { projectToScreen, type Camera } from './camera';
 
 const FADE_TIMING = { duration: 150 };
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Banner } from '@/components/Banner';
+import type { Point, Size } from '@/utils/geometry';
 
 import { BaseMap } from './BaseMap';
 import { containsPoint } from './bounds';
@@ -22,7 +23,6 @@ import { useClusterLayer } from './useClusterLayer';
 import { useMapGestures } from './useMapGestures';
 import { UserDot } from './UserDot';
 import { useTiles } from './useTiles';
-import type { Point, Size } from '@/utils/geometry';
 
 const NO_ITEMS = [] as const;
 

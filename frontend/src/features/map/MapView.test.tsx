@@ -1,8 +1,9 @@
-import { bundledMapTiles } from '@test/bundledMapTiles';
-import { renderWithProviders } from '@test/renderWithProviders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { bundledMapTiles } from '@test/bundledMapTiles';
+import { renderWithProviders } from '@test/renderWithProviders';
 
 import { MapView } from './MapView';
 import type { MapPin, MapViewProps } from './types';

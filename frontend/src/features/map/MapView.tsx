@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { mapColors } from '@/constants/theme';
+import { useViewportSize } from '@/hooks/useViewportSize';
 
 import { MapScene } from './MapScene';
 import type { MapViewProps } from './types';
-import { useViewportSize } from '@/hooks/useViewportSize';
 
 /** The interactive map. It fills its parent, and draws once it has been laid out. */
 export function MapView(props: MapViewProps): ReactElement {

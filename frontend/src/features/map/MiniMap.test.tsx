@@ -1,6 +1,7 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
 import { bundledMapTiles } from '@test/bundledMapTiles';
 import { renderWithProviders } from '@test/renderWithProviders';
-import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MiniMap } from './MiniMap';
 

@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { mapColors } from '@/constants/theme';
+import { useViewportSize } from '@/hooks/useViewportSize';
+import type { Position } from '@/services/location/LocationService';
+import type { Size } from '@/utils/geometry';
 
 import { createBounds } from './bounds';
 import { CameraProvider } from './MapAnchor';
@@ -11,9 +14,6 @@ import { computeScale, projectCoordinates } from './projection';
 import { TileGrid } from './TileGrid';
 import { TownLabels } from './TownLabels';
 import { useTiles } from './useTiles';
-import { useViewportSize } from '@/hooks/useViewportSize';
-import type { Size } from '@/utils/geometry';
-import type { Position } from '@/services/location/LocationService';
 
 const ZOOM = 10;
 const PIN_SIZE_PT = 22;

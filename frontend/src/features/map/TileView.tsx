@@ -2,12 +2,12 @@ import { memo, useMemo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { colors, mapColors } from '@/constants/theme';
+import type { Point } from '@/utils/geometry';
 
 import { MapAnchor } from './MapAnchor';
 import { computeScale, TILE_SIZE_PT } from './projection';
 import { AREA_LAYER_NAMES, type LayerName, type SourceTile, type TileAddress } from './tileFormat';
 import { buildPathData, computeTileWindow, PATH_UNITS_PER_PT } from './tilePaths';
-import type { Point } from '@/utils/geometry';
 
 /** Neighbouring tiles overlap, or a hairline would show between them at a fractional scale. */
 const OVERLAP_PT = 1;

@@ -2,15 +2,15 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
 import { colors, fonts, mapColors } from '@/constants/theme';
+import type { Point } from '@/utils/geometry';
 
 import { createBounds } from './bounds';
 import { estimateTextWidth } from './footprints';
-import { isLabelLegible, type LabelArea } from './labelVisibility';
 import { LABEL_METRICS, placeLabels, selectTowns, TOWN_DOT_SIZE_PT, type TownLabel } from './labelPlacement';
+import { isLabelLegible, type LabelArea } from './labelVisibility';
 import { MapAnchor } from './MapAnchor';
 import type { DisplayTile } from './tileLoader';
 import type { Bounds } from './types';
-import type { Point } from '@/utils/geometry';
 
 const RANK_STYLES = {
   city: { fontFamily: fonts.display, color: colors.text },

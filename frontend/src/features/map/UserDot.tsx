@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MapAnchor } from './MapAnchor';
 import type { Point } from '@/utils/geometry';
+
+import { MapAnchor } from './MapAnchor';
 
 export const USER_DOT_SIZE_PT = 30;
 

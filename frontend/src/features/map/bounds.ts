@@ -1,5 +1,6 @@
-import type { Bounds } from './types';
 import type { Point } from '@/utils/geometry';
+
+import type { Bounds } from './types';
 
 export function createBounds(center: Point, width: number, height: number): Bounds {
   'worklet';

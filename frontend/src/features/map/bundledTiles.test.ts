@@ -1,7 +1,8 @@
-import { TILE_ASSETS } from '@assets/map';
-import { bundledMapTiles, TILE_DIRECTORY } from '@test/bundledMapTiles';
 import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
+
+import { TILE_ASSETS } from '@assets/map';
+import { bundledMapTiles, TILE_DIRECTORY } from '@test/bundledMapTiles';
 
 import { createBounds } from './bounds';
 import { selectTowns } from './labelPlacement';

@@ -1,7 +1,8 @@
+import type { Position } from '@/services/location/LocationService';
+import type { Point, Size } from '@/utils/geometry';
+
 import { computeScale, convertKmToWorldUnits, projectCoordinates, TILE_SIZE_PT } from './projection';
 import type { Bounds } from './types';
-import type { Point, Size } from '@/utils/geometry';
-import type { Position } from '@/services/location/LocationService';
 
 /** The world point at the centre of the viewport, and the zoom level. */
 export type Camera = { x: number; y: number; zoom: number };

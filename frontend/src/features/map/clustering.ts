@@ -1,7 +1,8 @@
+import type { Point } from '@/utils/geometry';
+
 import { CollisionIndex } from './collisionIndex';
 import { computeScale, projectCoordinates } from './projection';
 import type { Bounds, MapMarker } from './types';
-import type { Point } from '@/utils/geometry';
 
 export interface Cluster<Item> {
   /** The item that is drawn. It is also the first of `items`. */

@@ -1,6 +1,7 @@
+import type { Point } from '@/utils/geometry';
+
 import { createBounds } from './bounds';
 import type { Bounds, MapPin } from './types';
-import type { Point } from '@/utils/geometry';
 
 /** Height of a pin's touch target, whose bottom edge is the pin's position. */
 export const PIN_HEIGHT_PT = 46;

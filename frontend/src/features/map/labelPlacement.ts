@@ -1,3 +1,5 @@
+import type { Point, Size } from '@/utils/geometry';
+
 import { containsPoint, createBounds, expandBounds } from './bounds';
 import { CollisionIndex } from './collisionIndex';
 import { estimateTextWidth } from './footprints';
@@ -5,7 +7,6 @@ import { computeScale } from './projection';
 import type { Town } from './tileFormat';
 import type { DisplayTile } from './tileLoader';
 import type { Bounds } from './types';
-import type { Point, Size } from '@/utils/geometry';
 
 export type TownRank = 'city' | 'town' | 'village';
 

@@ -1,6 +1,6 @@
+import type { Position } from '@/services/location/LocationService';
 import { convertToRadians, EARTH_RADIUS_KM } from '@/utils/distance';
 import type { Point } from '@/utils/geometry';
-import type { Position } from '@/services/location/LocationService';
 
 export const TILE_SIZE_PT = 256;
 const MAX_LATITUDE_DEGREES = 85.0511;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import type { Bounds } from './types';
 import type { Point } from '@/utils/geometry';
+
+import type { Bounds } from './types';
 
 /** Tile units along one side of a tile. */
 export const TILE_EXTENT = 4096;

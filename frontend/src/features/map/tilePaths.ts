@@ -1,8 +1,9 @@
+import type { Point } from '@/utils/geometry';
+
 import { expandBounds, intersectsBounds } from './bounds';
 import { TILE_SIZE_PT } from './projection';
 import { DETAIL_ZOOM, TILE_EXTENT, type TileAddress, type TilePath } from './tileFormat';
 import type { Bounds } from './types';
-import type { Point } from '@/utils/geometry';
 
 /** Path data is written in integers, which Hermes formats much faster than decimals. */
 export const PATH_UNITS_PER_PT = 8;

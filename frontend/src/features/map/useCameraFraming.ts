@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { fitCameraToRadius, revealPoint } from './camera';
+import type { Position } from '@/services/location/LocationService';
 import { computeDistanceKm } from '@/utils/distance';
+import type { Size } from '@/utils/geometry';
+
+import { fitCameraToRadius, revealPoint } from './camera';
 import { projectCoordinates } from './projection';
 import { useCamera, type CameraControls } from './useCamera';
-import type { Size } from '@/utils/geometry';
-import type { Position } from '@/services/location/LocationService';
 
 const DEFAULT_RADIUS_KM = 8;
 /** A smaller change of `center`, such as GPS drift, leaves the camera where the user put it. */

@@ -1,10 +1,11 @@
 import { useMemo, useState } from 'react';
 
+import type { Point } from '@/utils/geometry';
+
 import { MAX_ZOOM } from './camera';
 import { clusterItems, type Cluster, type ComputeFootprint } from './clustering';
 import { projectCoordinates } from './projection';
 import type { MapMarker } from './types';
-import type { Point } from '@/utils/geometry';
 
 interface ClusterLayerOptions<Item> {
   items: readonly Item[];

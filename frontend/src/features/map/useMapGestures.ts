@@ -3,9 +3,10 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { cancelAnimation, Easing, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Size } from '@/utils/geometry';
+
 import { panCamera, zoomCamera, type Camera } from './camera';
 import { CAMERA_TIMING } from './useCamera';
-import type { Size } from '@/utils/geometry';
 
 const FLING_TIMING = { duration: 600, easing: Easing.out(Easing.cubic) };
 /** A cubic ease-out starts at three times its mean speed, which then equals the finger's speed. */

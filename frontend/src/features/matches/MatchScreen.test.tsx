@@ -4,11 +4,11 @@ import { useKeepAwake } from 'expo-keep-awake';
 
 import { navigationRef } from '@/context/navigationRef';
 import { createPermissions } from '@test/factories';
+import { pressButton } from '@test/interactions';
 import { createMatch, createOrganizedGame } from '@test/matchFactories';
 import { renderMatchStack } from '@test/renderMatchStack';
 
 import { getQueueKey } from './queue/queueStorage';
-import { pressButton } from '@test/interactions';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 

@@ -12,8 +12,8 @@ import { useSession } from '@/context/SessionContext';
 
 import { GameLoader, MatchSignedOutScreen } from './GameLoader';
 import { QueueStatus } from './queue/QueueStatus';
-import { ScoreboardView } from './scoreboard/ScoreboardView';
 import { getWinnerSide } from './rules/scoring';
+import { ScoreboardView } from './scoreboard/ScoreboardView';
 import { useGameMatches, type Game } from './useGameMatches';
 import { useMatchActions } from './useMatchActions';
 import { useMeasuredEnd, type MeasuredEnd } from './useMeasuredEnd';

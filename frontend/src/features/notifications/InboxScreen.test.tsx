@@ -7,12 +7,12 @@ import {
   createPlayer,
   createProfile,
 } from '@test/factories';
+import { pressButton } from '@test/interactions';
 import { getCurrentRoute, renderAccountScreens } from '@test/renderAccountScreens';
 import { createFakeServer } from '@test/renderWithProviders';
 
 import { InboxButton } from './InboxButton';
 import { InboxScreen } from './InboxScreen';
-import { pressButton } from '@test/interactions';
 
 function renderInbox(content = {}, Home = InboxScreen) {
   const server = createFakeServer();

@@ -6,9 +6,9 @@ import { useUpdateNotificationPreferences } from '@/api/profile';
 import { Button } from '@/components/Button';
 import { useSession } from '@/context/SessionContext';
 import { createGame, createNotification, createProfile } from '@test/factories';
+import { pressButton } from '@test/interactions';
 import { getCurrentRoute, renderAccountScreens } from '@test/renderAccountScreens';
 import { createFakeServer, FakePush } from '@test/renderWithProviders';
-import { pressButton } from '@test/interactions';
 
 /** Converts a time of 13 June 2037 in Paris. */
 const parseParisTimeMs = (localTime) => Date.parse(`2037-06-13T${localTime}:00+02:00`);

@@ -1,8 +1,8 @@
 import type { Schemas } from '@/api/types';
+import { MINUTE_MS } from '@/constants/time';
 import type { PushAlert, Reminder } from '@/services/push/PushService';
 
 import { describeGame, describeNotification, type TextContext } from './describeNotification';
-import { MINUTE_MS } from '@/constants/time';
 
 const WAITING_STATES: Schemas['GameState'][] = ['open', 'full'];
 

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 
 import type { Schemas } from '@/api/types';
+import { MINUTE_MS } from '@/constants/time';
 import { createStartDescriber } from '@/features/schedule/describeStart';
 import { formatLocalDate } from '@/features/schedule/formatWallClock';
 import { getLocalDate } from '@/features/schedule/wallClock';
-import { MINUTE_MS } from '@/constants/time';
 
 const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import type { PlayerFilters } from '@/api/players';
 import { Chip } from '@/components/Chip';
 import { LevelDots } from '@/components/LevelDots';
+import { OptionList, type Option } from '@/components/OptionList';
 import { Sheet } from '@/components/Sheet';
 import { LEVELS, ROLES } from '@/constants/players';
-import { OptionList, type Option } from '@/components/OptionList';
 
 const FILTER_NAMES = ['level', 'role'] as const;
 

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+
 import {
   createGame,
   createParticipant,
@@ -6,10 +7,10 @@ import {
   createPlayer,
   createProfile,
 } from '@test/factories';
+import { pressButton } from '@test/interactions';
 import { createFakeServer, renderWithProviders } from '@test/renderWithProviders';
 
 import { PlayerScreen } from './PlayerScreen';
-import { pressButton } from '@test/interactions';
 
 function renderPlayer(player, data = {}) {
   const server = createFakeServer({ players: [player], ...data });

@@ -4,11 +4,11 @@ import { Linking } from 'react-native';
 
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
+import { MascotNote } from '@/components/MascotNote';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Section } from '@/components/Section';
 import { useToast } from '@/context/ToastContext';
-import { MascotNote } from '@/components/MascotNote';
 
 const CREDITS = {
   data: [

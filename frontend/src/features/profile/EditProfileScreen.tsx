@@ -15,12 +15,12 @@ import { RolePicker } from '@/components/RolePicker';
 import { Screen } from '@/components/Screen';
 import { BackButton, ScreenHeader } from '@/components/ScreenHeader';
 import { SignedOutScreen } from '@/components/SignedOutScreen';
+import { SubmitFooter } from '@/components/SubmitFooter';
 import { LEVELS, ROLES } from '@/constants/players';
 import { useSession } from '@/context/SessionContext';
 import { useToast } from '@/context/ToastContext';
 import { createDisplayNameSchema, type FormSchema } from '@/features/auth/formSchemas';
 import { NAME_INPUT_PROPS } from '@/features/auth/inputProps';
-import { SubmitFooter } from '@/components/SubmitFooter';
 import { useServerErrors } from '@/features/auth/useServerErrors';
 
 const MAX_STYLE_LENGTH = 140;

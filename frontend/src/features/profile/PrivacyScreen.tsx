@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { ListCard } from '@/components/ListCard';
+import { MascotNote } from '@/components/MascotNote';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
-import { MascotNote } from '@/components/MascotNote';
 
 const TOPICS = [
   { key: 'measuring', icon: 'camera' },

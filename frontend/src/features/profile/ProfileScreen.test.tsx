@@ -3,11 +3,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useAccountData } from '@/context/accountData';
 import { createProfile } from '@test/factories';
 import { createFakeLocation } from '@test/fakeLocation';
+import { fillInputs, pressButton } from '@test/interactions';
 import { getCurrentRoute, renderAccountScreens } from '@test/renderAccountScreens';
 import { createFakeServer, FakePush } from '@test/renderWithProviders';
 
 import { ProfileScreen } from './ProfileScreen';
-import { fillInputs, pressButton } from '@test/interactions';
 
 async function renderProfile({ profile = createProfile(), Home = ProfileScreen, ...options } = {}) {
   const server = createFakeServer({ profile });

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
-import { roundPosition } from '@/api/roundPosition';
 import { useProfileRefresh, useUpdateProfile } from '@/api/profile';
+import { roundPosition } from '@/api/roundPosition';
 import type { Schemas } from '@/api/types';
 import { useIsOffline } from '@/api/useIsOffline';
 import { useSession } from '@/context/SessionContext';

@@ -1,9 +1,10 @@
 import type { TFunction } from 'i18next';
 import memoize from 'lodash/memoize';
 
+import { DAYS_PER_WEEK } from '@/constants/time';
+
 import { formatLocalDate, formatLocalTime, type DateFormat } from './formatWallClock';
 import { addDays, getWallClock, type WallClock } from './wallClock';
-import { DAYS_PER_WEEK } from '@/constants/time';
 
 export interface StartLabels {
   isToday: boolean;

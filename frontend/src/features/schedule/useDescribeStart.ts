@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createStartDescriber, type DescribeStart } from './describeStart';
 import { useNowMs } from '@/hooks/useNowMs';
+
+import { createStartDescriber, type DescribeStart } from './describeStart';
 
 /** Returns `describeStart`, which labels a game's start for the current time and language. */
 export function useDescribeStart(): DescribeStart {

@@ -1,7 +1,7 @@
-import { createFakeAccelerometer } from '@test/fakeAccelerometer';
 import { renderHook } from '@testing-library/react-native';
 
 import { ServicesProvider } from '@/context/ServicesContext';
+import { createFakeAccelerometer } from '@test/fakeAccelerometer';
 
 import { useSpiritLevel } from './useSpiritLevel';
 

@@ -1,9 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createPermissions } from '@test/factories';
+import { pressButton, pressControl } from '@test/interactions';
 import { createOrganizedGame } from '@test/matchFactories';
 import { renderMatchStack } from '@test/renderMatchStack';
-import { pressButton, pressControl } from '@test/interactions';
 
 function renderTeams(playerCount, gameOverrides = {}) {
   return renderMatchStack({ ...createOrganizedGame(playerCount), ...gameOverrides }, { name: 'Teams' });

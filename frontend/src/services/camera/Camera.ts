@@ -1,4 +1,5 @@
 import type { ComponentType, Ref } from 'react';
+
 import type { DevicePermission } from '../permission';
 
 export type RotationDegrees = 0 | 90 | 180 | 270;

@@ -1,9 +1,9 @@
 import { Camera as NativeCamera } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 
+import { convertPermission } from '../permission';
 import type { Camera } from './Camera';
 import { DeviceViewfinder } from './DeviceViewfinder';
-import { convertPermission } from '../permission';
 
 export const deviceCamera: Camera = {
   getPermission: async () => convertPermission(await NativeCamera.getCameraPermissionsAsync()),

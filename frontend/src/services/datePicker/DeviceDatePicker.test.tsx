@@ -1,7 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { renderWithProviders } from '@test/renderWithProviders';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+
+import { renderWithProviders } from '@test/renderWithProviders';
 
 import { DeviceDatePicker } from './DeviceDatePicker';
 

@@ -1,8 +1,8 @@
 import * as ExpoLocation from 'expo-location';
 import { Linking } from 'react-native';
 
-import type { LocationService, Position } from './LocationService';
 import { convertPermission } from '../permission';
+import type { LocationService, Position } from './LocationService';
 
 const WATCH_DISTANCE_INTERVAL_METERS = 50;
 const MAX_CACHED_POSITION_AGE_MS = 15 * 60_000;

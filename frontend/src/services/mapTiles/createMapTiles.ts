@@ -1,5 +1,6 @@
-import { TILE_ASSETS } from '@assets/map';
 import { Asset } from 'expo-asset';
+
+import { TILE_ASSETS } from '@assets/map';
 
 import type { MapTiles } from './MapTiles';
 

@@ -1,7 +1,8 @@
+import { Asset } from 'expo-asset';
+
 import locatorAsset from '@assets/models/locator.tflite';
 import outlinerAsset from '@assets/models/outliner.tflite';
 import refinerAsset from '@assets/models/refiner.tflite';
-import { Asset } from 'expo-asset';
 
 import type { ModelName } from './ModelRuntime';
 

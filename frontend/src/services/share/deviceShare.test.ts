@@ -1,6 +1,7 @@
-import { entries, resetFileSystem } from '@test/fakeFileSystem';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+
+import { entries, resetFileSystem } from '@test/fakeFileSystem';
 
 import { deviceShare } from './deviceShare';
 

@@ -11,13 +11,13 @@ import { FormField } from '@/components/FormField';
 import { ListCard } from '@/components/ListCard';
 import { TextField } from '@/components/TextField';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import type { Position } from '@/services/location/LocationService';
 import { computeDistanceKm } from '@/utils/distance';
+import { formatDistanceKm } from '@/utils/formatDistanceKm';
 
 import { FieldRow } from '../FieldRow';
-import { formatDistanceKm } from '@/utils/formatDistanceKm';
 import { CurrentPositionButton } from './CurrentPositionButton';
 import type { NewFieldForm } from './useNewFieldForm';
-import type { Position } from '@/services/location/LocationService';
 
 const MAX_NAME_LENGTH = 80;
 const MAX_ADDRESS_LENGTH = 200;

@@ -10,11 +10,11 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { useDescribeStart } from '@/features/schedule/useDescribeStart';
+import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
 import { formatDistanceKm } from '@/utils/formatDistanceKm';
 
 import { getReservedCount, getSpotsColor } from '../gameStatus';
-import { useDescribeStart } from '@/features/schedule/useDescribeStart';
-import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
 import { AvatarStack } from './AvatarStack';
 import { GameHeading } from './GameHeading';
 

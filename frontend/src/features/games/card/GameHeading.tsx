@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { LevelDots } from '@/components/LevelDots';
 import { Text } from '@/components/Text';
-
-import type { StartLabels } from '@/features/schedule/describeStart';
 import { DateTile } from '@/features/schedule/DateTile';
+import type { StartLabels } from '@/features/schedule/describeStart';
 import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
 
 interface GameHeadingProps {

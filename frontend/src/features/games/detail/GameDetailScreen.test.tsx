@@ -1,10 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { createGame, createParticipant, createPermissions, createProfile } from '@test/factories';
-import { createFakeServer, renderWithProviders } from '@test/renderWithProviders';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createQueryClient } from '@/api/queryClient';
 import { gameKeys } from '@/api/games';
+import { createQueryClient } from '@/api/queryClient';
+import { createGame, createParticipant, createPermissions, createProfile } from '@test/factories';
+import { createFakeServer, renderWithProviders } from '@test/renderWithProviders';
+
 
 import { GameDetailScreen } from './GameDetailScreen';
 

@@ -11,10 +11,10 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { GameMatchesSection } from '@/features/matches/game/GameMatchesSection';
 import { OpenMatchButton } from '@/features/matches/game/OpenMatchButton';
 import { GamePhotosSection } from '@/features/photos/GamePhotosSection';
-
-import { getGameStatus, getReservedCount } from '../gameStatus';
 import { useDescribeStart } from '@/features/schedule/useDescribeStart';
 import { useNowMs } from '@/hooks/useNowMs';
+
+import { getGameStatus, getReservedCount } from '../gameStatus';
 import { useReserve } from '../useReserve';
 import { CancelReservationSheet } from './confirmSheets';
 import { FieldCard } from './FieldCard';

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
-
 import { useDescribeStart } from '@/features/schedule/useDescribeStart';
 
 /** Returns `shareGame`, which opens the share sheet, or undefined when the viewer has no invite link. */

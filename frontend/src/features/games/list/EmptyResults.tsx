@@ -8,9 +8,9 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
-import { formatDistanceKm } from '@/utils/formatDistanceKm';
-import { computeDistanceKm } from '@/utils/distance';
 import type { Position } from '@/services/location/LocationService';
+import { computeDistanceKm } from '@/utils/distance';
+import { formatDistanceKm } from '@/utils/formatDistanceKm';
 
 import { useOpenOrganize } from '../useOpenOrganize';
 import { DEFAULT_FILTERS, getWiderRadiusKm, hasActiveFilters, type GameFilters } from './filters';

@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/Button';
+import { OptionList } from '@/components/OptionList';
 import { SkeletonList } from '@/components/SkeletonList';
-import { formatDistanceKm } from '@/utils/formatDistanceKm';
-import { computeDistanceKm } from '@/utils/distance';
 import type { Position } from '@/services/location/LocationService';
+import { computeDistanceKm } from '@/utils/distance';
+import { formatDistanceKm } from '@/utils/formatDistanceKm';
 
 import { createSearch, type GameFilters } from './filters';
-import { OptionList } from '@/components/OptionList';
 import { useGameResults } from './useGameResults';
 
 interface FieldOptionsProps {

@@ -4,13 +4,13 @@ import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { LevelDots } from '@/components/LevelDots';
+import { OptionList, type Option } from '@/components/OptionList';
 import { Sheet } from '@/components/Sheet';
 import { LEVELS } from '@/constants/players';
 import type { Position } from '@/services/location/LocationService';
 
 import { FieldOptions } from './FieldOptions';
 import { MIN_FREE_OPTIONS, RADIUS_OPTIONS_KM, type GameFilters } from './filters';
-import { OptionList, type Option } from '@/components/OptionList';
 
 const FILTER_NAMES = ['radius', 'level', 'spots', 'field'] as const;
 type FilterName = (typeof FILTER_NAMES)[number];

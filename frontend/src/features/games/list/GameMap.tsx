@@ -9,9 +9,9 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { colors } from '@/constants/theme';
 import { MapView } from '@/features/map/MapView';
+import { useDescribeStart } from '@/features/schedule/useDescribeStart';
 import type { Position } from '@/services/location/LocationService';
 
-import { useDescribeStart } from '@/features/schedule/useDescribeStart';
 import { EmptyResultsActions, useEmptyResultsText, type FilterControls } from './EmptyResults';
 import type { GameResults } from './useGameResults';
 

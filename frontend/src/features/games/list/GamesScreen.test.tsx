@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import range from 'lodash/range';
+
 import { createField, createGame, createProfile, createTown } from '@test/factories';
 import { createFakeLocation, MARSEILLE } from '@test/fakeLocation';
 import { createFakeServer, FakeApiError, renderWithProviders } from '@test/renderWithProviders';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import range from 'lodash/range';
 
 import { GamesScreen } from './GamesScreen';
 

@@ -1,7 +1,7 @@
+import { listGames } from '@/api/gameCache';
 import { createField, createGame } from '@test/factories';
 import { MARSEILLE } from '@test/fakeLocation';
 
-import { listGames } from '@/api/gameCache';
 
 import { insertGame, matchesSearch, selectListedGames } from './searchResults';
 

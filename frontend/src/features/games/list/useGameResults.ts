@@ -5,8 +5,8 @@ import { useMemo } from 'react';
 import { listGames, type GamePages, type GameSearch } from '@/api/gameCache';
 import { gameKeys, useGameSearch, useMyGames } from '@/api/games';
 import type { Schemas } from '@/api/types';
-
 import { useNowMs } from '@/hooks/useNowMs';
+
 import { matchesSearch, selectListedGames } from './searchResults';
 
 type GameSummary = Schemas['GameSummary'];

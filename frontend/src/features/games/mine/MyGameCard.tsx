@@ -8,13 +8,13 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { GameResultSummary } from '@/features/matches/game/GameResultSummary';
+import { useDescribeStart } from '@/features/schedule/useDescribeStart';
+import { useNowMs } from '@/hooks/useNowMs';
 
 import { AvatarStack } from '../card/AvatarStack';
 import { GameHeading } from '../card/GameHeading';
 import { StatusBadge } from '../card/StatusBadge';
 import { getGameStatus, getReservedCount, getSpotsColor } from '../gameStatus';
-import { useDescribeStart } from '@/features/schedule/useDescribeStart';
-import { useNowMs } from '@/hooks/useNowMs';
 
 export const MyGameCard = memo(function MyGameCard({ game }: { game: Schemas['GameDetail'] }): ReactElement {
   const { t } = useTranslation();

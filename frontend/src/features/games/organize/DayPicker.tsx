@@ -7,7 +7,6 @@ import { Pressable, View } from 'react-native';
 import { getSelectionClass } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-
 import { formatLocalDate } from '@/features/schedule/formatWallClock';
 import { addDays } from '@/features/schedule/wallClock';
 

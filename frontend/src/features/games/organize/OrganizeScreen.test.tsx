@@ -1,8 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { createField, createGame, createProfile } from '@test/factories';
-import { createFakeServer, renderWithProviders } from '@test/renderWithProviders';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
+
+import { createField, createGame, createProfile } from '@test/factories';
+import { createFakeServer, renderWithProviders } from '@test/renderWithProviders';
 
 import { OrganizeScreen } from './OrganizeScreen';
 

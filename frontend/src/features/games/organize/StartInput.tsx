@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/FormField';
 import { Text } from '@/components/Text';
 import { useServices } from '@/context/ServicesContext';
-
 import { formatLocalTime } from '@/features/schedule/formatWallClock';
-import { useNowMs } from '@/hooks/useNowMs';
 import {
   addDays,
   getWallClock,
@@ -15,6 +13,8 @@ import {
   getLocalTime,
   type WallClock,
 } from '@/features/schedule/wallClock';
+import { useNowMs } from '@/hooks/useNowMs';
+
 import { DayPicker } from './DayPicker';
 import { MAX_DAYS_AHEAD } from './gameDraft';
 import { SelectRow } from './SelectRow';

@@ -1,8 +1,7 @@
 import type { Schemas } from '@/api/types';
 import type { Level } from '@/constants/players';
-
-import { addDays, getWallClock, isBefore, type WallClock } from '@/features/schedule/wallClock';
 import { DAYS_PER_WEEK, MINUTE_MS } from '@/constants/time';
+import { addDays, getWallClock, isBefore, type WallClock } from '@/features/schedule/wallClock';
 
 export const MIN_PLAYER_COUNT = 2;
 export const MAX_PLAYER_COUNT = 24;

@@ -3,9 +3,9 @@ import minBy from 'lodash/minBy';
 import { useFavoriteFields } from '@/api/fields';
 import { useSession } from '@/context/SessionContext';
 import { useSearchArea } from '@/features/location/useSearchArea';
+import { useNowMs } from '@/hooks/useNowMs';
 import { computeDistanceKm } from '@/utils/distance';
 
-import { useNowMs } from '@/hooks/useNowMs';
 import { DEFAULT_PLAYER_COUNT, getDefaultStart, type GameDraft } from './gameDraft';
 
 /** A favorite beyond this distance is not proposed: the user is probably away from home. */

@@ -15,13 +15,13 @@ import {
 
 import { gameKeys } from '@/api/gameCache';
 import { createMatchesApi } from '@/api/matches';
-import { Store } from '@/utils/Store';
 import { useApi } from '@/api/useApi';
 import { useConnectionStatus } from '@/api/useIsOffline';
 import { useAccountData } from '@/context/accountData';
 import { navigationRef } from '@/context/navigationRef';
 import { useSession } from '@/context/SessionContext';
 import { useToast } from '@/context/ToastContext';
+import { Store } from '@/utils/Store';
 
 import { describeRefusal } from './describeRefusal';
 import { MatchQueue, type QueueState } from './MatchQueue';

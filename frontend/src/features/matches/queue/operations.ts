@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import type { Match, MatchesApi } from '@/api/matches';
+import { MAX_END_POINTS } from '@/constants/rules';
 
 import { DEFAULT_TARGET_SCORE } from '../rules/scoring';
-import { MAX_END_POINTS } from '@/constants/rules';
 
 export const endPointsSchema = z.int().min(1).max(MAX_END_POINTS);
 const targetScoreSchema = z.int().min(1).max(DEFAULT_TARGET_SCORE);

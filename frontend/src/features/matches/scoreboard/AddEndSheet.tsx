@@ -7,11 +7,11 @@ import { Pressable, View } from 'react-native';
 
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { MAX_END_POINTS } from '@/constants/rules';
 
 import type { EndInput } from '../queue/createOperations';
 import type { Side } from '../rules/scoring';
 import { SIDE_STYLES } from '../sideStyles';
-import { MAX_END_POINTS } from '@/constants/rules';
 
 const POINT_VALUES = range(1, MAX_END_POINTS + 1);
 

@@ -1,15 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createFakeCamera, FAKE_PHOTO } from '@test/fakeCamera';
-import { renderCamera } from '@test/renderCamera';
 import { act, screen } from '@testing-library/react-native';
 
 import {
   CALIBRATION_STORAGE_KEY,
   saveCalibration,
 } from '@/features/spirit-level/calibration/calibrationStorage';
+import { createFakeCamera, FAKE_PHOTO } from '@test/fakeCamera';
+import { pressButton, pressControl } from '@test/interactions';
+import { renderCamera } from '@test/renderCamera';
+
 
 import { CAPTURE_TIMEOUT_MS } from './usePhotoCapture';
-import { pressButton, pressControl } from '@test/interactions';
 
 const TOP_EDGE_RAISED = { gravity: [0, 0.28, 0.96], durationMs: 300 };
 

@@ -1,9 +1,9 @@
-import { renderCamera } from '@test/renderCamera';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
 import { COUNTDOWN_STEP_COUNT, COUNTDOWN_STEP_MS } from '@/features/spirit-level/useHandsFree';
+import { renderCamera } from '@test/renderCamera';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }));
 

@@ -9,9 +9,9 @@ import { IconButton } from '@/components/IconButton';
 import { useServices } from '@/context/ServicesContext';
 import { LevelPill } from '@/features/spirit-level/LevelPill';
 import { useHandsFree } from '@/features/spirit-level/useHandsFree';
-import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useLevelFeedback } from '@/features/spirit-level/useLevelFeedback';
 import { useSpiritLevel } from '@/features/spirit-level/useSpiritLevel';
+import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { VIEWFINDER_ASPECT_RATIO } from '@/services/camera/Camera';
 
 import type { Capture } from '../routeParams';

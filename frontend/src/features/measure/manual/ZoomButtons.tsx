@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
+import type { Size } from '@/utils/geometry';
 
 import type { Rect } from '../overlay/viewTransform';
-import type { Size } from '@/utils/geometry';
 
 const ZOOM_STEP = 1.8;
 const BUTTONS_SIZE = { width: 44, height: 94 };

@@ -1,10 +1,10 @@
 import { colors } from '@/constants/theme';
+import type { Size } from '@/utils/geometry';
 
 import type { Circle } from '../geometry/types';
 import { addOutline, type Mark } from '../overlay/buildMarks';
 import type { Rect } from '../overlay/viewTransform';
 import { getHandlePoint } from './dragCircle';
-import type { Size } from '@/utils/geometry';
 
 const HALO_GAP_PT = 14;
 const HANDLE_RADIUS_PT = 9;

@@ -1,10 +1,11 @@
 import minBy from 'lodash/minBy';
 
+import type { Point, Size } from '@/utils/geometry';
+
 import type { Circle } from '../geometry/types';
 import { computeDistance, projectCircle, unprojectPoint, type ViewTransform } from '../overlay/viewTransform';
 import { getCircle, listCircles } from '../scene/editScene';
 import type { CircleId, Scene } from '../scene/types';
-import type { Point, Size } from '@/utils/geometry';
 
 /** Small circles can be grabbed this far from their centre. */
 const MIN_TOUCH_RADIUS_PT = 26;

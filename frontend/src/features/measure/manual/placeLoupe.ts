@@ -1,5 +1,6 @@
-import type { Rect } from '../overlay/viewTransform';
 import type { Point, Size } from '@/utils/geometry';
+
+import type { Rect } from '../overlay/viewTransform';
 
 const LOUPE_DIAMETER_PT = 112;
 const MARGIN_PT = 8;

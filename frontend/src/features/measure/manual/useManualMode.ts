@@ -1,6 +1,8 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState } from 'react';
 
+import type { Point } from '@/utils/geometry';
+
 import { BOULE_DIAMETER_MM, MAX_BOULE_COUNT } from '../geometry/constants';
 import type { Circle, PhotoSize } from '../geometry/types';
 import type { StageEditing, StageTap } from '../overlay/useStageGestures';
@@ -17,7 +19,6 @@ import type { CircleId, CircleKind, Scene } from '../scene/types';
 import type { SceneHistory } from '../scene/useSceneHistory';
 import { useDetector } from '../useDetector';
 import { applySnap } from './applySnap';
-import type { Point } from '@/utils/geometry';
 
 export interface ManualMode extends StageEditing {
   /** What the next tap on the photo places. */

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import Svg, { Circle, Line } from 'react-native-svg';
 
 import { DASH_GAP_RATIO } from '@/services/imageRenderer/ImageRenderer';
+import type { Size } from '@/utils/geometry';
 
 import type { Mark } from './buildMarks';
-import type { Size } from '@/utils/geometry';
 
 function MarkShape({ mark }: { mark: Mark }): ReactElement {
   const stroke = { stroke: mark.strokeColor, strokeWidth: mark.strokeWidth, strokeLinecap: 'round' } as const;

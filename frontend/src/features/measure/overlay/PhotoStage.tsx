@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import type { Size } from '@/utils/geometry';
+
 import type { Circle, PhotoSize } from '../geometry/types';
 import { buildSelectionMarks, getHandleRect } from '../manual/buildSelectionMarks';
 import { Loupe } from '../manual/Loupe';
@@ -30,7 +32,6 @@ import {
   projectCircle,
   unprojectPoint,
 } from './viewTransform';
-import type { Size } from '@/utils/geometry';
 
 const IDENTITY_VIEW = { scale: 1, offsetX: 0, offsetY: 0 };
 

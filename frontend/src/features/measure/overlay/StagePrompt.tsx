@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import type { Size } from '@/utils/geometry';
 
 import type { Rect } from './viewTransform';
-import type { Size } from '@/utils/geometry';
 
 /** The height of a two-line prompt with its margin. */
 const RESERVED_HEIGHT_PT = 70;

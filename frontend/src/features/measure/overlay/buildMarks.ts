@@ -1,5 +1,6 @@
 import { colors } from '@/constants/theme';
 import type { CircleShape, LineShape } from '@/services/imageRenderer/ImageRenderer';
+import type { Point } from '@/utils/geometry';
 
 import type { Circle, TeamId } from '../geometry/types';
 import { listCircles } from '../scene/editScene';
@@ -9,7 +10,6 @@ import type { CircleId } from '../scene/types';
 import type { DistanceLabel, OverlayInput } from './layoutLabels';
 import { findNearestPoint } from './placeLabels';
 import { computeDistance, projectCircle } from './viewTransform';
-import type { Point } from '@/utils/geometry';
 
 export type Mark = CircleShape | LineShape;
 

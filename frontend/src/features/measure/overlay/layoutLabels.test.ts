@@ -1,6 +1,7 @@
-import { createScene, GEOMETRY } from '@test/measurementFactories';
 import fc from 'fast-check';
 import i18next from 'i18next';
+
+import { createScene, GEOMETRY } from '@test/measurementFactories';
 
 import { measureScene } from '../scene/measureScene';
 import { layoutLabels } from './layoutLabels';

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { ColorName } from '@/constants/theme';
+import type { Size } from '@/utils/geometry';
 
 import { isTouching } from '../geometry/computeDistances';
 import type { Circle } from '../geometry/types';
@@ -11,7 +12,6 @@ import { getRankColor } from '../scene/teamStyles';
 import type { Scene } from '../scene/types';
 import { placeLabels } from './placeLabels';
 import { projectCircle, type Rect, type ViewTransform } from './viewTransform';
-import type { Size } from '@/utils/geometry';
 
 export const LABEL_METRICS = { height: 30, borderWidth: 2, rankDiameter: 22, fontSize: 18, rankFontSize: 14 };
 /** Upper bounds for Fredoka SemiBold at `fontSize`, so that a label is sized without a text layout pass. */

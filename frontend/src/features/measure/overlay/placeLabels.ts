@@ -1,8 +1,9 @@
 import range from 'lodash/range';
 
+import type { Point, Size } from '@/utils/geometry';
+
 import type { Circle } from '../geometry/types';
 import { computeDistance, type Rect } from './viewTransform';
-import type { Point, Size } from '@/utils/geometry';
 
 const EDGE_MARGIN_PT = 4;
 const LABEL_SPACING_PT = 2;

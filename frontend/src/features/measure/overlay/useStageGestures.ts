@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
+import type { Point, Size } from '@/utils/geometry';
+
 import type { Circle, PhotoSize } from '../geometry/types';
 import { computeDraggedCircle, findCircleAt, startCircleDrag, type CircleDrag } from '../manual/dragCircle';
 import type { CircleId, Scene } from '../scene/types';
 import type { StageView } from './useStageView';
 import { anchorView, unprojectPoint, type ViewTransform } from './viewTransform';
-import type { Point, Size } from '@/utils/geometry';
 
 /** A finger that moves less than this taps. */
 const TAP_SLOP_PT = 4;

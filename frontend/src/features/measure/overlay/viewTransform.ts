@@ -1,8 +1,9 @@
 import clamp from 'lodash/clamp';
 import maxBy from 'lodash/maxBy';
 
-import type { Circle, PhotoSize } from '../geometry/types';
 import type { Point, Size } from '@/utils/geometry';
+
+import type { Circle, PhotoSize } from '../geometry/types';
 
 export type Rect = Point & Size;
 

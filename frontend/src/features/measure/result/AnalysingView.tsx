@@ -13,6 +13,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SkeletonList } from '@/components/SkeletonList';
 import { colors } from '@/constants/theme';
+import type { Size } from '@/utils/geometry';
 
 import { PhotoImage } from '../overlay/PhotoImage';
 import { StageFrame } from '../overlay/StageFrame';
@@ -20,7 +21,6 @@ import { coverViewport } from '../overlay/viewTransform';
 import { Panel } from './Panel';
 import { usePanelHeightPt } from './usePanelHeightPt';
 import { VerdictSummary } from './VerdictSummary';
-import type { Size } from '@/utils/geometry';
 
 /** The photo's size is unknown until it is decoded, so it is framed as the camera's 3:4 view. */
 const ASSUMED_PHOTO_SIZE = { width: 3, height: 4 };

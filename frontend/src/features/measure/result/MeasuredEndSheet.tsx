@@ -11,6 +11,7 @@ import { Icon } from '@/components/Icon';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { MAX_END_POINTS } from '@/constants/rules';
 
 import type { TeamPoints } from '../geometry/computeVerdict';
 import type { TeamId } from '../geometry/types';
@@ -18,7 +19,6 @@ import type { MatchContext } from '../routeParams';
 import { TEAM_IDS, TEAM_STYLES } from '../scene/teamStyles';
 import { Disc } from './Disc';
 import type { MeasurementSaver } from './useSaveMeasurement';
-import { MAX_END_POINTS } from '@/constants/rules';
 
 const POINT_OPTIONS = range(1, MAX_END_POINTS + 1).map((value) => ({ value, label: String(value) }));
 

@@ -1,16 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { FakeFiles } from '@test/FakeFiles';
-import recordV1 from '@test/fixtures/measurement-v1.json';
-import { createScene, GEOMETRY } from '@test/measurementFactories';
-import { renderWithProviders } from '@test/renderWithProviders';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '@/context/navigationRef';
+import { FakeFiles } from '@test/FakeFiles';
+import recordV1 from '@test/fixtures/measurement-v1.json';
+import { pressButton, pressControl } from '@test/interactions';
+import { createScene, GEOMETRY } from '@test/measurementFactories';
+import { renderWithProviders } from '@test/renderWithProviders';
+
 
 import { listMeasurementIds } from '../storage/measurementStore';
 import { ResultScreen } from './ResultScreen';
-import { pressButton, pressControl } from '@test/interactions';
 
 const mockDetector = { detectCircles: jest.fn(), readPhoto: async () => new Uint8Array() };
 jest.mock('../useDetector', () => ({ useDetector: () => mockDetector }));

@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+
 import { FakeFiles } from '@test/FakeFiles';
 import recordV1 from '@test/fixtures/measurement-v1.json';
 import { renderWithProviders } from '@test/renderWithProviders';
-import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SavedScreen } from './SavedScreen';
 

@@ -1,5 +1,6 @@
-import { createScene, GEOMETRY } from '@test/measurementFactories';
 import i18next from 'i18next';
+
+import { createScene, GEOMETRY } from '@test/measurementFactories';
 
 import { describeCaveats, describeVerdict, formatDistance } from './describeResult';
 import { measureScene } from './measureScene';

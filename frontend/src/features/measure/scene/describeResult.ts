@@ -5,8 +5,8 @@ import type { Mood } from '@/components/illustrations/Mascot';
 import type { ColorName } from '@/constants/theme';
 
 import { isTouching } from '../geometry/computeDistances';
-import { TIE_MARGIN_MM } from '../geometry/constants';
 import type { TeamPoints } from '../geometry/computeVerdict';
+import { TIE_MARGIN_MM } from '../geometry/constants';
 import { findMeasuredBoule, type SceneResult } from './measureScene';
 import { TEAM_STYLES } from './teamStyles';
 import type { CircleId } from './types';

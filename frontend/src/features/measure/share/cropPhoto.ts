@@ -1,4 +1,5 @@
 import type { Bitmap, ImageRenderer } from '@/services/imageRenderer/ImageRenderer';
+import type { Size } from '@/utils/geometry';
 
 import type { Detector } from '../detection/createDetector';
 import type { Circle, PhotoSize } from '../geometry/types';
@@ -10,7 +11,6 @@ import {
   unprojectPoint,
   type ViewTransform,
 } from '../overlay/viewTransform';
-import type { Size } from '@/utils/geometry';
 
 export interface RenderServices {
   detector: Detector;

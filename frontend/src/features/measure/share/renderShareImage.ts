@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { colors, fontSizes } from '@/constants/theme';
 import type { Shape } from '@/services/imageRenderer/ImageRenderer';
+import type { Size } from '@/utils/geometry';
 
 import type { PhotoSize } from '../geometry/types';
 import { buildMarks } from '../overlay/buildMarks';
@@ -11,7 +12,6 @@ import { listCircles } from '../scene/editScene';
 import type { SceneResult } from '../scene/measureScene';
 import type { Scene } from '../scene/types';
 import { frameCrop, readBitmap, type RenderServices } from './cropPhoto';
-import type { Size } from '@/utils/geometry';
 
 /** The image is laid out in points, like a phone screen. Its short side is 1080 px. */
 const SHORT_SIDE_PT = 432;

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
 import { FakeFiles } from '@test/FakeFiles';
 import { createScene, GEOMETRY } from '@test/measurementFactories';
-import { randomUUID } from 'expo-crypto';
 
 import { convertRecordToScene, createRecord } from './measurementRecord';
 import {

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { renderCamera } from '@test/renderCamera';
 import { act, screen } from '@testing-library/react-native';
+
+import { pressButton } from '@test/interactions';
+import { renderCamera } from '@test/renderCamera';
 
 import { READING_DURATION_MS } from './calibrationSession';
 import { loadCalibration, saveCalibration } from './calibrationStorage';
-import { pressButton } from '@test/interactions';
 
 // 10 Hz keeps the sequences short.
 const ON_TABLE = { degrees: 1, offsetG: [0.035, 0], durationMs: READING_DURATION_MS + 300, rateHz: 10 };

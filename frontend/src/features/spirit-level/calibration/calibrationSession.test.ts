@@ -1,5 +1,6 @@
-import { createSamples, type Segment } from '@test/sampleSequences';
 import fc from 'fast-check';
+
+import { createSamples, type Segment } from '@test/sampleSequences';
 
 import { addSample, INITIAL_SESSION, READING_DURATION_MS, startReading } from './calibrationSession';
 

@@ -2,8 +2,8 @@ import isEqual from 'lodash/isEqual';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
+
 import { watchAccelerometer } from '../watchAccelerometer';
 import type { Calibration, CalibrationError } from './calibration';
 import { addSample, INITIAL_SESSION, startReading, type CalibrationSession } from './calibrationSession';

@@ -1,7 +1,8 @@
-import { createSamples, type Segment } from '@test/sampleSequences';
 import fc from 'fast-check';
 import maxBy from 'lodash/maxBy';
 import uniq from 'lodash/uniq';
+
+import { createSamples, type Segment } from '@test/sampleSequences';
 
 import { getLevelStatus, updateLevelState } from './levelState';
 
