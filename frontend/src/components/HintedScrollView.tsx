@@ -35,7 +35,7 @@ export function HintedScrollView({
           testID="scroll-hint"
           aria-hidden
           pointerEvents="none"
-          className="absolute bottom-0 self-center rounded-t-small bg-border px-3"
+          className="absolute bottom-0 self-center rounded-t-card bg-border px-3"
         >
           <Icon name="chevron-down" size={18} />
         </View>

@@ -5,6 +5,7 @@ import { Pressable } from 'react-native';
 import { useNearestTown } from '@/api/fields';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
 
 import { TownSheet } from './TownSheet';
 import { useSearchArea } from './useSearchArea';
@@ -12,6 +13,7 @@ import { useSearchArea } from './useSearchArea';
 /** Names the search area, and opens the town search. */
 export function AreaButton(): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowFrame();
   const { center, town, isLoading } = useSearchArea();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const nearestTown = useNearestTown(town ? null : center);
@@ -31,7 +33,7 @@ export function AreaButton(): ReactElement {
         className="min-h-11 shrink flex-row items-center gap-1.5 active:opacity-60"
       >
         <Icon name={town ? 'map-pin' : 'navigation'} size={16} color="textMuted" />
-        <Text color="textMuted" numberOfLines={2} className="shrink">
+        <Text variant={isNarrow ? 'caption' : 'body'} color="textMuted" numberOfLines={2} className="shrink">
           {getLabel()}
         </Text>
         <Icon name="chevron-down" size={16} color="textMuted" />

@@ -22,8 +22,8 @@ export const measure: typeof english = {
     closest: 'La boule 1 a le point',
     tie: 'Trop serré pour trancher',
     points: 'L’équipe {{team}} marque {{count}}',
-    minimumPoints: 'Au moins {{count}} pour l’équipe {{team}}',
-    doubtfulPoints: '{{min}} pour l’équipe {{team}}, voire {{max}}',
+    minimumPoints: 'Équipe {{team}} : au moins {{count}}',
+    doubtfulPoints: 'Équipe {{team}} : {{min}}, voire {{max}}',
     margin: 'La boule 1 gagne de {{margin}}',
     shortMargin: 'Avec {{margin}} d’avance',
     tieMargin: 'Boules 1 et 2 : {{margin}} d’écart',
@@ -33,7 +33,7 @@ export const measure: typeof english = {
   caveats: {
     approximate: 'Approximatif : l’inclinaison du téléphone est inconnue.',
     doubtfulPoint: 'Les points « +1 ? » sont très serrés : sortez le mètre.',
-    tape: 'Serré : sortez le mètre.',
+    tape: 'Serré : vérifiez au mètre.',
   },
   check: {
     jack: 'Vérifiez le cochonnet',

@@ -42,7 +42,7 @@ export function FieldCard({ field }: { field: Schemas['Field'] }): ReactElement 
           role="link"
           aria-label={[t('games.detail.directions'), positionNote].filter(Boolean).join(', ')}
           onPress={() => openDirections(field)}
-          className="min-h-11 flex-1 flex-row items-center gap-2 active:opacity-60"
+          className="min-h-11 flex-1 flex-row items-center gap-2 py-1 active:opacity-60"
         >
           <Icon name="signpost" />
           <View className="flex-1 flex-row flex-wrap items-center gap-x-2">

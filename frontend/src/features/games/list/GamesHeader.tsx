@@ -9,6 +9,7 @@ import { TabHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import { AreaButton } from '@/features/location/AreaButton';
 import { InboxButton } from '@/features/notifications/InboxButton';
+import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
 
 interface GamesHeaderProps {
   view: ViewMode;
@@ -18,6 +19,7 @@ interface GamesHeaderProps {
 export function GamesHeader({ view, onChangeView }: GamesHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowFrame();
   return (
     <View>
       <TabHeader title={t('games.title')}>
@@ -32,7 +34,7 @@ export function GamesHeader({ view, onChangeView }: GamesHeaderProps): ReactElem
           onPress={() => navigation.navigate('MyGames')}
           className="min-h-11 flex-row items-center active:opacity-60"
         >
-          <Text variant="bodyStrong">{t('games.mine.title')}</Text>
+          <Text variant={isNarrow ? 'captionStrong' : 'bodyStrong'}>{t('games.mine.title')}</Text>
           <Icon name="chevron-right" size={18} />
         </Pressable>
       </View>

@@ -8,6 +8,7 @@ import { Card } from '@/components/Card';
 import { Mascot } from '@/components/illustrations/Mascot';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { useIsNarrowFrame } from '@/hooks/useIsNarrowFrame';
 
 import { EndHistory } from './EndHistory';
 
@@ -19,10 +20,11 @@ interface EndsSectionProps {
 
 export function EndsSection({ match, onUndo }: EndsSectionProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowFrame();
   if (match.ends.length === 0) {
     return (
       <Card className="flex-row items-center gap-3.5 p-4">
-        <Mascot size={64} />
+        {!isNarrow && <Mascot size={64} />}
         <View className="flex-1 gap-0.5">
           <Text variant="subtitle">{t('matches.ends.emptyTitle')}</Text>
           <Text color="textMuted">
@@ -33,7 +35,13 @@ export function EndsSection({ match, onUndo }: EndsSectionProps): ReactElement {
     );
   }
   const undoButton = onUndo && (
-    <Button variant="secondary" size="small" icon="undo-2" label={t('matches.ends.undo')} onPress={onUndo} />
+    <Button
+      variant="secondary"
+      size="small"
+      icon={isNarrow ? undefined : 'undo-2'}
+      label={t('matches.ends.undo')}
+      onPress={onUndo}
+    />
   );
   return (
     <Section title={t('matches.ends.title')} trailing={undoButton}>

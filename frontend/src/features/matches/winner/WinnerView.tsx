@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { Screen, useBottomPaddingPt } from '@/components/Screen';
 import { BackButton } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
@@ -104,16 +105,23 @@ export function WinnerView({
         style={{ paddingTop: insets.top + 8 }}
       >
         <BackButton icon="x" />
-        {canContinue && (
-          <Button
-            variant="secondary"
-            size="small"
-            icon={isNarrow ? undefined : 'undo-2'}
-            label={t('matches.ends.undo')}
-            onPress={actions.undoLastEnd}
-            className="shrink"
-          />
-        )}
+        {canContinue &&
+          (isNarrow ? (
+            <IconButton
+              icon="undo-2"
+              accessibilityLabel={t('matches.ends.undo')}
+              onPress={actions.undoLastEnd}
+            />
+          ) : (
+            <Button
+              variant="secondary"
+              size="small"
+              icon="undo-2"
+              label={t('matches.ends.undo')}
+              onPress={actions.undoLastEnd}
+              className="shrink"
+            />
+          ))}
       </View>
     </Screen>
   );
