@@ -23,6 +23,7 @@ class ErrorCode(StrEnum):
     NOT_FOUND = "not_found"
     CONFLICT = "conflict"
     EMAIL_TAKEN = "email_taken"
+    FIELD_PRIVATE = "field_private"
     GAME_FULL = "game_full"
     GAME_STARTED = "game_started"
     GAME_FINISHED = "game_finished"

@@ -4,6 +4,7 @@ from tests.factories import (
     AIX,
     MARSEILLE,
     PARIS,
+    build_game,
     create_field,
     create_friendship,
     create_game,
@@ -184,6 +185,15 @@ def test_public_game_makes_its_field_public(anonymous, organizer):
     create_game(organizer)
 
     assert search_field_names(anonymous, q="pharo") == ["Le Pharo"]
+
+
+def test_friend_cannot_publish_a_private_field(organizer, player):
+    create_friendship(organizer, player)
+    field = create_game(organizer, visibility="friends")["field"]
+
+    response = player.post("/games", build_game(player, fieldId=field["id"]))
+
+    assert (response.status_code, response.json["code"]) == (409, "field_private")
 
 
 def test_adding_a_favorite_twice_lists_it_once(player):

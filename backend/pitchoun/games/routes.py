@@ -54,7 +54,8 @@ def list_my_games(query: MyGamesQuery) -> GameDetailPage:
 def create_game(body: CreateGameRequest) -> GameDetail:
     """Publish a game. A retry with the same `id` updates that game.
 
-    Errors: start_in_past, start_too_far, start_does_not_exist, max_players_too_low.
+    Errors: start_in_past, start_too_far, start_does_not_exist, max_players_too_low,
+    field_private.
     """
     profile = get_current_profile()
     return serialize_game_detail(service.create_game(profile, body), profile)

@@ -107,8 +107,14 @@ def _apply_field_and_start(game: Game, organizer: Profile, body: UpdateGameReque
 
 
 def _publish_field(game: Game) -> None:
-    if game.visibility == Visibility.PUBLIC:
-        game.field.is_public = True
+    """A private field may be its creator's home, so only that person's game can publish it."""
+    field = game.field
+    if game.visibility != Visibility.PUBLIC or field.is_public:
+        return
+    if field.created_by not in (None, game.organizer.id):
+        message = f"field {field.id} is private to another account, so visibility must be friends"
+        raise ConflictError(ErrorCode.FIELD_PRIVATE, message, "fieldId")
+    field.is_public = True
 
 
 def _require_capacity(max_players: int, reserved_count: int) -> None:

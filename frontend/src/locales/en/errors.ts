@@ -17,6 +17,7 @@ export const errors = {
     not_found: 'This is no longer available.',
     conflict: 'This has changed in the meantime. Please try again.',
     email_taken: 'This email already has an account. Sign in instead.',
+    field_private: 'This is another player’s private field. Make the game friends-only.',
     game_full: 'This game is full.',
     game_started: 'This game has already started.',
     game_finished: 'This game is over.',

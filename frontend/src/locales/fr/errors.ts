@@ -17,6 +17,7 @@ export const errors: typeof english = {
     not_found: 'Ce contenu n’est plus disponible.',
     conflict: 'Cela a changé entre-temps. Réessayez.',
     email_taken: 'Cet e-mail a déjà un compte. Connectez-vous.',
+    field_private: 'C’est le terrain privé d’un autre joueur. Choisissez une partie entre amis.',
     game_full: 'Cette partie est complète.',
     game_started: 'Cette partie a déjà commencé.',
     game_finished: 'Cette partie est terminée.',

@@ -13,6 +13,7 @@ const SECTION_BY_ERROR_CODE: Partial<Record<FailureCode, keyof DraftErrors>> = {
   start_too_far: 'start',
   start_does_not_exist: 'start',
   not_found: 'field',
+  field_private: 'field',
   max_players_too_low: 'maxPlayers',
 };
 
