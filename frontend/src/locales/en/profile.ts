@@ -65,7 +65,7 @@ export const profile = {
     topics: {
       measuring: {
         title: 'Measuring',
-        text: 'Measuring happens on your phone, with no account. Those photos never leave it unless you share one.',
+        text: 'Measuring happens on your phone, with no account. Pitchoun sends those photos nowhere unless you share one. Your phone’s own backup may include them.',
       },
       account: {
         title: 'Your account',

@@ -69,7 +69,7 @@ export const profile: typeof english = {
     topics: {
       measuring: {
         title: 'Les mesures',
-        text: 'La mesure se fait sur votre téléphone, sans compte. Ces photos n’en sortent jamais, sauf si vous en partagez une.',
+        text: 'La mesure se fait sur votre téléphone, sans compte. Pitchoun n’envoie ces photos nulle part, sauf si vous en partagez une. La sauvegarde de votre téléphone peut les inclure.',
       },
       account: {
         title: 'Votre compte',
