@@ -17,7 +17,6 @@ import { createFakeLocation } from './fakeLocation';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeSocket } from './FakeSocket';
 
-
 export { createFakeServer, FakePush };
 export { FakeApiError } from '../../dev/src/fakeServer/FakeServer';
 

@@ -6,7 +6,6 @@ import { createQueryClient } from '@/api/queryClient';
 import { createGame, createParticipant, createPermissions, createProfile } from '@test/factories';
 import { createFakeServer, renderWithProviders } from '@test/renderWithProviders';
 
-
 import { GameDetailScreen } from './GameDetailScreen';
 
 const Stack = createNativeStackNavigator();

@@ -2,7 +2,6 @@ import { listGames } from '@/api/gameCache';
 import { createField, createGame } from '@test/factories';
 import { MARSEILLE } from '@test/fakeLocation';
 
-
 import { insertGame, matchesSearch, selectListedGames } from './searchResults';
 
 const SEARCH = { ...MARSEILLE, radius: 10 };

@@ -9,7 +9,6 @@ import { createFakeCamera, FAKE_PHOTO } from '@test/fakeCamera';
 import { pressButton, pressControl } from '@test/interactions';
 import { renderCamera } from '@test/renderCamera';
 
-
 import { CAPTURE_TIMEOUT_MS } from './usePhotoCapture';
 
 const TOP_EDGE_RAISED = { gravity: [0, 0.28, 0.96], durationMs: 300 };

@@ -9,7 +9,6 @@ import { pressButton, pressControl } from '@test/interactions';
 import { createScene, GEOMETRY } from '@test/measurementFactories';
 import { renderWithProviders } from '@test/renderWithProviders';
 
-
 import { listMeasurementIds } from '../storage/measurementStore';
 import { ResultScreen } from './ResultScreen';
 
