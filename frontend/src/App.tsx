@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 
 import '@/locales/i18n';
 import { AppProviders } from '@/AppProviders';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ICON_FONT } from '@/components/Icon';
 import { fonts } from '@/constants/theme';
 import { useStoredState } from '@/context/useStoredState';
@@ -29,7 +30,9 @@ export function App({ services }: { services: Services }): ReactElement | null {
   return (
     <AppProviders services={services} storedState={storedState}>
       <StatusBar style="dark" />
-      <Navigation onReady={hideSplashScreen} />
+      <ErrorBoundary>
+        <Navigation onReady={hideSplashScreen} />
+      </ErrorBoundary>
     </AppProviders>
   );
 }
