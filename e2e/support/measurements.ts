@@ -93,7 +93,12 @@ export async function openSavedRow(page: Page, index = 0) {
 
 export async function waitForPhoto(page: Page) {
   await expect(page.getByTestId('stage').getByRole('button').first()).toBeVisible({ timeout: 60_000 });
-  await page.evaluate(() => Promise.allSettled([...document.images].map((image) => image.decode())));
+  // A lazy image on a hidden screen never loads, so its decode() would never settle.
+  await page.evaluate(() =>
+    Promise.allSettled(
+      [...document.images].filter((image) => image.checkVisibility()).map((image) => image.decode()),
+    ),
+  );
 }
 
 /** The circle on the photo whose description starts with `name`. */
