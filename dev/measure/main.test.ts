@@ -4,6 +4,8 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { computeDistances } from '@/features/measure/geometry/computeDistances';
+
 import labels from '../samples/labels.json';
 import { encodePhotoVariant } from './encodePhotoVariant';
 import { loadSkiaInNode } from './loadSkiaInNode';
@@ -77,17 +79,19 @@ describe('on the sample photos', () => {
     expect(computeGap(boules[scoringIndex], expected)).toBeLessThan(expected.r / 2);
   });
 
-  it('keeps the median distance error within 3 mm and the largest within 12 mm', () => {
+  // The true distances also depend on each boule's diameter and on sensor noise, which no detector removes.
+  it('stays within 1 mm in the median, and 10 mm at most, of the distances from exact circles', () => {
     const errorsMm = cases
-      .flatMap(({ label, index }) =>
-        matchDistances(label, measurements[index]).map((distanceMm, bouleIndex) =>
-          Math.abs(distanceMm - label.boules[bouleIndex].distanceMm),
-        ),
-      )
+      .flatMap(({ label, index }) => {
+        const expected = computeDistances({ ...label, photoSize: label, pose: label }).distancesMm;
+        return matchDistances(label, measurements[index]).map((distanceMm, bouleIndex) =>
+          Math.abs(distanceMm - expected[bouleIndex]),
+        );
+      })
       .sort((a, b) => a - b);
 
-    expect(errorsMm[Math.floor(errorsMm.length / 2)]).toBeLessThan(3);
-    expect(errorsMm.at(-1)).toBeLessThan(12);
+    expect(errorsMm[Math.floor(errorsMm.length / 2)]).toBeLessThan(1);
+    expect(errorsMm.at(-1)).toBeLessThan(10);
   });
 });
 

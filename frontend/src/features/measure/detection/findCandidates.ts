@@ -7,6 +7,8 @@ import { refineCircle } from './refineCircle';
 import type { Candidate, Proposal } from './types';
 
 const MIN_SCREENING_PROBABILITY = 0.15;
+/** A proposal with this score gets its second run even if the first one rejects it. */
+const MIN_TRUSTED_SCORE = 0.8;
 const MIN_SNAP_PROBABILITY = 0.5;
 /** A hand-placed circle can be much smaller or larger than the sphere under it. */
 const SNAP_RADIUS_FACTORS = [1, 0.7, 1.4];
@@ -24,7 +26,9 @@ export async function findCandidates(
   const screened: Candidate[] = [];
   for (const proposal of proposals) {
     const candidate = { ...proposal, ...(await refineCircle(photo, refiner, proposal, false)) };
-    if (computeSphereProbability(candidate) >= MIN_SCREENING_PROBABILITY) screened.push(candidate);
+    const isTrusted = proposal.score >= MIN_TRUSTED_SCORE;
+    if (isTrusted || computeSphereProbability(candidate) >= MIN_SCREENING_PROBABILITY)
+      screened.push(candidate);
   }
   const confirmed: Candidate[] = [];
   for (const candidate of mergeDuplicates(screened)) {
@@ -48,7 +52,7 @@ export async function findSphereUnder(
   const proposals = SNAP_RADIUS_FACTORS.map((factor) => ({
     ...approximate,
     r: approximate.r * factor,
-    score: 1,
+    score: 0,
   }));
   const sphere = (await findCandidates(photo, refiner, proposals)).find(
     (candidate) =>

@@ -14,11 +14,11 @@ const JACK_SIZE_DEVIATION = 0.2;
 const DEVIATION_PER_RADIUS = 0.02;
 const MAX_PERSPECTIVE_DEVIATION = 0.25;
 /** A false candidate has any size, so the expected size is evidence of a true one. */
-const BACKGROUND_SIZE_LIKELIHOOD = 0.4;
+const BACKGROUND_SIZE_LIKELIHOOD = 0.15;
 const MIN_SIZE_LIKELIHOOD = 0.002;
 
 /** A logistic regression, fitted on rendered validation photos. */
-const EVIDENCE_WEIGHTS = { refinerLogit: 1.2, locatorLogit: 0.9, bias: -2 };
+const EVIDENCE_WEIGHTS = { refinerLogit: 1.2, locatorLogit: 0.9, bias: -2.7 };
 
 function computeLogit(probability: number): number {
   const clamped = Math.min(0.9999, Math.max(0.0001, probability));
