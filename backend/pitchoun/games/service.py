@@ -43,7 +43,7 @@ def create_game(organizer: Profile, body: CreateGameRequest) -> Game:
     for guest in body.guests:
         attach_guest(game, guest)
     db.session.add(game)
-    _publish_field(game)
+    _publish_field(game, organizer)
     lifecycle.publish_game(game, EventName.GAME_CREATED)
     db.session.commit()
     return game
@@ -72,7 +72,7 @@ def update_game(
     for guest in new_guests:
         attach_guest(game, guest)
 
-    _publish_field(game)
+    _publish_field(game, organizer)
     lifecycle.publish_game(game, EventName.GAME_UPDATED, old_position)
     if is_rescheduled and not game.is_past:
         lifecycle.notify_members(game, NotificationKind.GAME_CHANGED, organizer)
@@ -106,12 +106,12 @@ def _apply_field_and_start(game: Game, organizer: Profile, body: UpdateGameReque
     return is_start_changed or is_field_changed
 
 
-def _publish_field(game: Game) -> None:
+def _publish_field(game: Game, organizer: Profile) -> None:
     """A private field may be its creator's home, so only that person's game can publish it."""
     field = game.field
     if game.visibility != Visibility.PUBLIC or field.is_public:
         return
-    if field.created_by not in (None, game.organizer.id):
+    if field.created_by not in (None, organizer.id):
         message = f"field {field.id} is private to another account, so visibility must be friends"
         raise ConflictError(ErrorCode.FIELD_PRIVATE, message, "fieldId")
     field.is_public = True
