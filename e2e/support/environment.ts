@@ -9,7 +9,7 @@ export const API_URL = process.env.E2E_API_URL ?? `http://localhost:${API_PORT}`
 const SMTP_PORT = 5182;
 export const MAILBOX_URL = process.env.E2E_MAILBOX_URL ?? `http://localhost:${SMTP_PORT + 1}`;
 
-/** The tests' own server. Its database is dropped and created again on each run. */
+/** The tests' own server. Its database is emptied on each run. */
 export const SERVER_ENVIRONMENT = {
   DATABASE_URL: process.env.E2E_DATABASE_URL ?? 'postgresql://localhost:5432/pitchoun_e2e',
   REDIS_URL: process.env.E2E_REDIS_URL ?? 'redis://localhost:6379/2',
