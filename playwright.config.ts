@@ -25,6 +25,7 @@ const WEB_SERVERS = [
 
 export default defineConfig({
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   timeout: 180_000,
   expect: { timeout: 20_000 },
