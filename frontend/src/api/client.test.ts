@@ -1,4 +1,4 @@
-import { createFakeServer } from '../../../dev/src/fakeServer/createFakeServer';
+import { createFakeServer } from '@test/renderWithProviders';
 import { createApiClient } from './client';
 import { classifyError } from './errors';
 
